@@ -1,0 +1,4 @@
+export * from './diagnostics';
+export * from './errorResponse';
+export * from './feedback';
+export { countCodePoints, toStorableText } from './text';
