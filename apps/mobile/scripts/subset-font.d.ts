@@ -1,0 +1,8 @@
+// subset-font ships no types, and @types/subset-font lacks keepFeatures.
+declare module 'subset-font' {
+  export default function subsetFont(
+    font: Buffer,
+    text: string,
+    options: { keepFeatures: string[] },
+  ): Promise<Buffer>;
+}
