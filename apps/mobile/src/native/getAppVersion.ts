@@ -1,0 +1,1 @@
+export { getVersion as getAppVersion } from 'react-native-device-info';

@@ -1,0 +1,9 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '../dependencies';
+
+const FEEDBACK_TYPES = { success: 'notificationSuccess', error: 'notificationError' } as const;
+
+export const haptics: Haptics = {
+  playFeedback: type => trigger(FEEDBACK_TYPES[type]),
+};
