@@ -31,5 +31,10 @@ module.exports = {
     createProject('unit', 'ios', { testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'] }),
     createProject('ios', 'ios', wholeAppTests),
     createProject('android', 'android', wholeAppTests),
+    {
+      displayName: 'native-projects',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/native-test/*.test.ts'],
+    },
   ],
 };
