@@ -14,7 +14,9 @@ export const ERROR_STACK_MAX_CODE_POINTS = 2000;
 
 const osNameSchema = createEnumSchema(['ios', 'android']);
 const scriptSchema = createEnumSchema(['hiragana', 'katakana']);
-const countSchema = z.int('must be an integer').check(z.nonnegative('must not be negative'));
+const countSchema = z
+  .int32('must be a 32-bit integer')
+  .check(z.nonnegative('must not be negative'));
 
 const occurredAtSchema = z.iso
   .datetime({
