@@ -18,6 +18,7 @@ const RATE_LIMIT_WINDOW_MS = 10 * 60_000;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface AppOptions {
+  /** Ends when the app closes. */
   database: Database;
   mailTransport: MailTransport;
   config: Config;
@@ -46,6 +47,8 @@ export async function buildApp({
 
   // The pool replaces a lost connection, but without a listener its event ends the process.
   database.on('error', error => app.log.warn({ err: error }, 'Lost an idle database connection'));
+  // onClose hooks run in reverse order, so the workers finish before the pool ends.
+  app.addHook('onClose', () => database.end());
 
   registerHealthRoute(app, database);
   registerFeedbackRoute(app, database, config.FEEDBACK_RATE_LIMIT);

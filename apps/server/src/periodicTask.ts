@@ -24,8 +24,9 @@ export function registerPeriodicTask(app: FastifyInstance, task: PeriodicTask): 
   }
 
   app.addHook('onListen', startRun);
-  app.addHook('preClose', async () => {
-    abortController.abort();
+  app.addHook('preClose', () => abortController.abort());
+  // Unlike preClose, onClose may take longer than Fastify's 10 s plugin timeout.
+  app.addHook('onClose', async () => {
     await currentRun;
     clearTimeout(timer);
   });
