@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { withConnection } from '../src/database';
 import { setUpEnvironment, setUpInstance, setUpMailbox, setUpServer, waitUntil } from './harness';
@@ -113,6 +113,21 @@ describe('claiming', () => {
     await postFeedback(server, { text: 'Second' });
 
     await waitUntil(() => expect(getMailTexts(server.mailbox)).toEqual(['First', 'Second']));
+  });
+
+  it('leaves a row that another instance is still sending', async () => {
+    const server = await setUpServer();
+    const pendingAcceptors = [];
+    server.mailbox.beforeAccept = () => new Promise(accept => pendingAcceptors.push(accept));
+    onTestFinished(() => pendingAcceptors.forEach(accept => accept()));
+    await postFeedback(server, { text: 'In flight' });
+    await waitUntil(() => expect(pendingAcceptors).toHaveLength(1));
+
+    const secondMailbox = await setUpMailbox();
+    await postFeedback(server, { text: 'Unclaimed' });
+    await setUpInstance({ ...server.environment, SMTP_URL: secondMailbox.url });
+
+    await waitUntil(() => expect(getMailTexts(secondMailbox)).toEqual(['Unclaimed']));
   });
 
   it('skips a row that another instance has locked', async () => {
