@@ -4,6 +4,8 @@ export const SCRIPTS = ['hiragana', 'katakana'] as const;
 export type Script = (typeof SCRIPTS)[number];
 export type CharacterGroup = 'base' | 'dakuten';
 
+export const OTHER_SCRIPT: Record<Script, Script> = { hiragana: 'katakana', katakana: 'hiragana' };
+
 export interface Character {
   id: string;
   script: Script;
@@ -33,6 +35,10 @@ export function findCharacterByKana(kana: string): Character | undefined {
   return charactersByKana.get(kana);
 }
 
+export function convertToScript(character: Character, script: Script): Character {
+  return getCharacter(character.id.replace(character.script, script));
+}
+
 export function getScriptCharacters(script: Script): Character[] {
   return CHARACTERS.filter(character => character.script === script);
 }
@@ -54,4 +60,9 @@ export function haveSameReading(first: Character, second: Character): boolean {
 export function getRomajiLabel({ romaji, altRomaji }: Character): string {
   const distinctSpelling = altRomaji.find(spelling => spelling === 'di' || spelling === 'du');
   return distinctSpelling ? `${romaji} (${distinctSpelling})` : romaji;
+}
+
+/** Katakana for both scripts, because speech engines read は and へ as the particles wa and e. */
+export function getSpokenText(character: Character): string {
+  return convertToScript(character, 'katakana').kana;
 }

@@ -1,4 +1,4 @@
-import { type Character, getCharacter } from './characters';
+import { type Character, convertToScript } from './characters';
 import { getChartRows } from './chart';
 
 export type FlickDirection = 'tap' | 'left' | 'up' | 'right' | 'down';
@@ -51,8 +51,8 @@ function getModifierPressCount({ group, kana, romaji }: Character): 0 | 1 | 2 {
 }
 
 export function getTypingGuide(character: Character): TypingGuide {
-  const { id, script, romaji, altRomaji } = character;
-  const hiraganaCharacter = getCharacter(id.replace(script, 'hiragana'));
+  const { script, romaji, altRomaji } = character;
+  const hiraganaCharacter = convertToScript(character, 'hiragana');
   return {
     ...getFlickGesture(hiraganaCharacter.kana),
     modifierPressCount: getModifierPressCount(hiraganaCharacter),

@@ -1,0 +1,29 @@
+/** Returns a number in [0, 1), like `Math.random`. */
+export type GetRandomNumber = () => number;
+
+export function shuffleItems<Item>(
+  items: readonly Item[],
+  getRandomNumber: GetRandomNumber,
+): Item[] {
+  return items
+    .map(item => ({ item, sortKey: getRandomNumber() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}
+
+export function drawWeightedItem<Item>(
+  items: readonly Item[],
+  getWeight: (item: Item) => number,
+  getRandomNumber: GetRandomNumber,
+): Item {
+  const totalWeight = items.reduce((sum, item) => sum + getWeight(item), 0);
+  const threshold = getRandomNumber() * totalWeight;
+  let cumulativeWeight = 0;
+  for (const item of items) {
+    cumulativeWeight += getWeight(item);
+    if (threshold < cumulativeWeight) {
+      return item;
+    }
+  }
+  throw new Error(`Expected items with a positive total weight, received ${totalWeight}`);
+}
