@@ -9,6 +9,7 @@ export interface KeyValueStorage {
   getString(key: string): string | undefined;
   /** Throws when the write fails, for example on a full disk. */
   setString(key: string, value: string): void;
+  getAllKeys(): string[];
   clearAll(): void;
 }
 

@@ -9,6 +9,7 @@ export function createStorage(instanceId: string): KeyValueStorage {
   return {
     getString: key => mmkv.getString(key),
     setString: (key, value) => mmkv.set(key, value),
+    getAllKeys: () => mmkv.getAllKeys(),
     clearAll() {
       mmkv.clearAll();
       // MMKV does not shrink its file after deleting keys.
