@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ScreenHeader } from '../components/ScreenHeader';
+import { TextButton } from '../components/TextButton';
+import { getCharacter } from '../domain/characters';
+import { useAppNavigation } from '../navigation/routes';
+import { useSessionStore } from '../store/storeHooks';
+import { StatsBar } from './StatsBar';
+
+export function PracticeHeader({ title, avatar }: { title: string; avatar?: ReactNode }) {
+  const navigation = useAppNavigation();
+  const focusCharacterIds = useSessionStore(({ session }) => session?.focusCharacterIds);
+  const focusKana = focusCharacterIds?.map(id => getCharacter(id).kana).join('');
+
+  return (
+    <View className="z-10">
+      <ScreenHeader
+        title={title}
+        subtitle={focusKana && `Practising ${focusKana}`}
+        avatar={avatar}
+        action={<TextButton label="Finish" onPress={() => navigation.goBack()} />}
+      />
+      <View className="px-5">
+        <StatsBar />
+      </View>
+    </View>
+  );
+}

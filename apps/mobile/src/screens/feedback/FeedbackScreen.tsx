@@ -1,0 +1,56 @@
+import { countCodePoints, FEEDBACK_MAX_CODE_POINTS } from '@pochikana/contract';
+import { useEffect, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import type { FeedbackRejection } from '../../domain/feedback';
+import { useFeedbackStore } from '../../store/storeHooks';
+import { FeedbackField } from './FeedbackField';
+import { OutboxNotices } from './OutboxNotices';
+
+export function FeedbackScreen() {
+  const text = useFeedbackStore(state => state.text);
+  const queueText = useFeedbackStore(state => state.queueText);
+  const restoreRejection = useFeedbackStore(state => state.restoreRejection);
+  const removeSentDrafts = useFeedbackStore(state => state.removeSentDrafts);
+  // The field is uncontrolled, so a new key is how it picks up a text that was not typed.
+  const [fieldKey, setFieldKey] = useState(0);
+  const codePointCount = countCodePoints(text.trim());
+
+  useEffect(() => removeSentDrafts, [removeSentDrafts]);
+
+  function handleSend() {
+    queueText();
+    setFieldKey(fieldKey + 1);
+  }
+
+  function handleEdit(rejection: FeedbackRejection) {
+    restoreRejection(rejection);
+    setFieldKey(fieldKey + 1);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Send feedback" />
+      <ScreenBody className="gap-3 px-5 pt-1">
+        <Text variant="headline">{'What would make\nPochikana better?'}</Text>
+        <Text color="muted">
+          Your message is sent with the app version. Nothing links it to you, so we can’t reply.
+        </Text>
+        <FeedbackField key={fieldKey} codePointCount={codePointCount} />
+        <OutboxNotices onEdit={handleEdit} />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="Send"
+          isDisabled={codePointCount === 0 || codePointCount > FEEDBACK_MAX_CODE_POINTS}
+          onPress={handleSend}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import { KanaText } from '../../components/KanaText';
+import { Text } from '../../components/Text';
+import { type Character, getRomajiLabel } from '../../domain/characters';
+import type { Question } from '../../domain/question';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useQuizStore } from '../../store/storeHooks';
+import { shadows } from '../../theme/tokens';
+import { INSTRUCTIONS } from './quizText';
+
+const REGULAR_SIZES = { kana: 170, romaji: 88, comparedKana: 100 };
+const SHORT_SCREEN_SIZES = { kana: 104, romaji: 64, comparedKana: 66 };
+
+interface ComparedCharacterProps {
+  character: Character;
+  isAnswer: boolean;
+  size: number;
+}
+
+function ComparedCharacter({ character, isAnswer, size }: ComparedCharacterProps) {
+  return (
+    <View className="shrink items-center">
+      <KanaText size={size}>{character.kana}</KanaText>
+      <Text variant="headline" color={isAnswer ? 'primaryText' : 'error'} className="text-center">
+        {getRomajiLabel(character)}
+      </Text>
+      <Text variant="caption" color="muted" className="text-center">
+        {isAnswer ? 'The answer' : 'You chose'}
+      </Text>
+    </View>
+  );
+}
+
+function Prompt({ question, sizes }: { question: Question; sizes: typeof REGULAR_SIZES }) {
+  if (question.direction === 'kanaToRomaji') {
+    return (
+      <KanaText size={sizes.kana} testID="quiz-prompt">
+        {question.character.kana}
+      </KanaText>
+    );
+  }
+  return (
+    <Text
+      font="bold"
+      allowFontScaling={false}
+      testID="quiz-prompt"
+      style={{ fontSize: sizes.romaji, lineHeight: sizes.romaji * 1.25 }}
+    >
+      {getRomajiLabel(question.character)}
+    </Text>
+  );
+}
+
+export function PromptCard({ question }: { question: Question }) {
+  const incorrectOption = useQuizStore(({ answer }) =>
+    answer?.correct ? undefined : answer?.option,
+  );
+  const sizes = useIsShortScreen() ? SHORT_SCREEN_SIZES : REGULAR_SIZES;
+
+  return (
+    <View
+      className="grow rounded-sheet border border-divider bg-surface px-2 py-4"
+      style={shadows.card}
+    >
+      <Text variant="detail" color="muted" className="text-center">
+        {incorrectOption ? 'Not quite' : INSTRUCTIONS[question.direction]}
+      </Text>
+      <View className="grow flex-row items-center justify-center gap-5">
+        {incorrectOption ? (
+          <>
+            <ComparedCharacter character={question.character} isAnswer size={sizes.comparedKana} />
+            <ComparedCharacter
+              character={incorrectOption}
+              isAnswer={false}
+              size={sizes.comparedKana}
+            />
+          </>
+        ) : (
+          <Prompt question={question} sizes={sizes} />
+        )}
+      </View>
+    </View>
+  );
+}

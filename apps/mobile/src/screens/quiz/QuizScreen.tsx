@@ -1,0 +1,34 @@
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { PracticeHeader } from '../../containers/PracticeHeader';
+import { usePracticeScreen } from '../../hooks/usePracticeScreen';
+import { useQuizStore } from '../../store/storeHooks';
+import { OptionGrid } from './OptionGrid';
+import { PromptCard } from './PromptCard';
+import { QuestionStatus } from './QuestionStatus';
+
+function CurrentQuestion() {
+  const question = useQuizStore(state => state.question);
+  if (!question) {
+    return null;
+  }
+  return (
+    <>
+      <PromptCard question={question} />
+      <QuestionStatus question={question} />
+      <OptionGrid question={question} />
+    </>
+  );
+}
+
+export function QuizScreen() {
+  usePracticeScreen();
+  return (
+    <Screen>
+      <PracticeHeader title="Quiz" />
+      <ScreenBody className="px-5 pt-4">
+        <CurrentQuestion />
+      </ScreenBody>
+    </Screen>
+  );
+}
