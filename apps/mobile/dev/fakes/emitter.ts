@@ -1,0 +1,12 @@
+import type { Unsubscribe } from '../../src/dependencies';
+
+export function createEmitter<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => listeners.forEach(listener => listener(value)),
+    subscribe: (listener: (value: Value) => void): Unsubscribe => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
