@@ -22,6 +22,7 @@ function createProject(displayName, platform, overrides) {
 
 const wholeAppTests = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  globalSetup: '<rootDir>/test/support/compileStyles.ts',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
 };
 
