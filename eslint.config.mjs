@@ -6,7 +6,11 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**/*.{ts,tsx}', '**/e2e/**/*.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  '**/test/**/*.{ts,tsx}',
+  'apps/mobile/{e2e,bench}/**/*.{ts,tsx}',
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement it, although Node does.';
 const PROPERTIES_MISSING_IN_HERMES = [

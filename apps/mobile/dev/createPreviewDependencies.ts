@@ -27,6 +27,6 @@ export function createPreviewDependencies(): AppDependencies {
     settingsStorage: createBrowserStorage('settings'),
     backendApi: api === 'server' ? createBackendApi('/api') : fakes.backendApi,
     GradientView: BrowserGradientView,
-    getRandomNumber: Math.random,
+    getRandomNumber: readOption('random') === 'seeded' ? fakes.getRandomNumber : Math.random,
   };
 }

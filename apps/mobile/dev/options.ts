@@ -6,6 +6,7 @@ export const OPTIONS = {
   store: ['success', 'cancel', 'failure', 'pending', 'unavailable'],
   api: ['server', 'accept', 'timeout', 'rate-limit', 'reject'],
   voice: ['ja', 'none'],
+  random: ['unseeded', 'seeded'],
   os: ['ios', 'android'],
 } as const;
 

@@ -32,7 +32,11 @@ export default defineConfig(({ mode }) => ({
     include: ['nativewind/jsx-dev-runtime'],
     rolldownOptions: { resolve: { extensions }, moduleTypes },
   },
-  build: { rolldownOptions: { moduleTypes }, chunkSizeWarningLimit: 3000 },
+  build: {
+    chunkSizeWarningLimit: 3000,
+    // The libraries' "use client" directives mean nothing without a server.
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+  },
   server: {
     port: Number(process.env.PREVIEW_PORT ?? 5173),
     strictPort: true,

@@ -54,7 +54,7 @@ export function BottomSheet({ children }: PropsWithChildren) {
               style={{ paddingBottom: insets.bottom }}
             >
               <GestureDetector gesture={dragGesture}>
-                <View collapsable={false} className="items-center pb-4 pt-2">
+                <View collapsable={false} testID="sheet-handle" className="items-center pb-4 pt-2">
                   <View className="h-[5px] w-9 rounded-full bg-divider" />
                 </View>
               </GestureDetector>

@@ -1,16 +1,26 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
 
-/** The part of a screen that scrolls when it overflows. `className` styles the content. */
+const BOTTOM_PADDING = 12;
+
+interface ScreenBodyProps {
+  /** Styles the scrolling content. */
+  className?: string;
+  bottomInset?: number;
+}
+
+/** The part of a screen or sheet that scrolls when it overflows. */
 export function ScreenBody({
   className = '',
+  bottomInset = 0,
   children,
-}: PropsWithChildren<{ className?: string }>) {
+}: PropsWithChildren<ScreenBodyProps>) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName={`grow pb-3 ${className}`}
+      contentContainerClassName={`grow ${className}`}
+      contentContainerStyle={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
     >
       {children}
     </ScrollView>

@@ -5,7 +5,7 @@ import { Section } from '../components/Section';
 import { Text } from '../components/Text';
 import { getCharacter, getRomajiLabel } from '../domain/characters';
 import type { ConfusionPair } from '../domain/confusionPairs';
-import { formatCount, formatList } from '../domain/format';
+import { formatList } from '../domain/format';
 import { useAppNavigation } from '../navigation/routes';
 
 const MAX_PAIR_COUNT = 5;
@@ -14,7 +14,7 @@ function ConfusionPairItem({ pair: { characterIds, count } }: { pair: ConfusionP
   const navigation = useAppNavigation();
   const characters = characterIds.map(getCharacter);
   const readings = formatList(characters.map(getRomajiLabel));
-  const frequency = formatCount(count, 'time');
+  const frequency = count === 1 ? 'once' : `${count} times`;
 
   return (
     <Pressable

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ScreenHeader } from '../components/ScreenHeader';
 import { TextButton } from '../components/TextButton';
 import { getCharacter } from '../domain/characters';
 import { useAppNavigation } from '../navigation/routes';
 import { useSessionStore } from '../store/storeHooks';
-import { StatsBar } from './StatsBar';
 
 export function PracticeHeader({ title, avatar }: { title: string; avatar?: ReactNode }) {
   const navigation = useAppNavigation();
@@ -14,16 +12,11 @@ export function PracticeHeader({ title, avatar }: { title: string; avatar?: Reac
   const focusKana = focusCharacterIds?.map(id => getCharacter(id).kana).join('');
 
   return (
-    <View className="z-10">
-      <ScreenHeader
-        title={title}
-        subtitle={focusKana && `Practising ${focusKana}`}
-        avatar={avatar}
-        action={<TextButton label="Finish" onPress={() => navigation.goBack()} />}
-      />
-      <View className="px-5">
-        <StatsBar />
-      </View>
-    </View>
+    <ScreenHeader
+      title={title}
+      subtitle={focusKana && `Practising ${focusKana}`}
+      avatar={avatar}
+      action={<TextButton label="Finish" onPress={() => navigation.goBack()} />}
+    />
   );
 }

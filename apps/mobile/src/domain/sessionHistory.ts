@@ -11,6 +11,7 @@ export function getMedianResponseTimes(progress: ScriptProgress, mode: Mode): nu
 /** The latest sessions of both modes, newest first. */
 export function getRecentSessions({ sessionSummaries }: ScriptProgress) {
   return MODES.flatMap(mode => sessionSummaries[mode].map(summary => ({ ...summary, mode })))
-    .sort((first, second) => second.endedAt - first.endedAt)
-    .slice(0, RECENT_SESSION_COUNT);
+    .sort((first, second) => first.endedAt - second.endedAt)
+    .slice(-RECENT_SESSION_COUNT)
+    .reverse();
 }

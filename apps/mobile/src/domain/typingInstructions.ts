@@ -5,7 +5,7 @@ import type { TypingGuide } from './typingGuide';
 export function getFlickSteps({ flickKey, flickDirection, modifierPressCount }: TypingGuide) {
   const keyStep =
     flickDirection === 'tap'
-      ? `**Tap** ${flickKey.tap}`
+      ? `**Tap** the ${flickKey.tap} key`
       : `Flick ${flickKey.tap} **${flickDirection}**`;
   if (modifierPressCount === 0) {
     return [keyStep];

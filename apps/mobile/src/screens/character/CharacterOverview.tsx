@@ -52,7 +52,7 @@ export function CharacterOverview({
             </Text>
             {/* The interface font draws kana as keyboards do: き, さ and り differ from handwriting. */}
             <Text
-              variant="title"
+              variant="headline"
               font="regular"
               accessibilityLanguage="ja-JP"
               testID="printed-kana"

@@ -72,8 +72,8 @@ export function StrokeDiagram({ kana, strokes }: { kana: string; strokes: Stroke
         {strokes.map(({ labelX, labelY }, index) => (
           <SvgText
             key={index}
-            x={labelX}
-            y={labelY + 3}
+            transform={`translate(${labelX} ${labelY})`}
+            dy={3}
             textAnchor="middle"
             fontFamily={fontFamilies.bold}
             fontSize={9}

@@ -14,6 +14,17 @@ import { ReplyComposer } from './ReplyComposer';
 /** The height that the header, the stats bar, a full hint and the composer need together. */
 const MIN_REGULAR_HEIGHT = 440;
 
+function RegularHeader() {
+  return (
+    <View className="z-10">
+      <PracticeHeader title="Pochi" avatar={<MascotAvatar size={36} />} />
+      <View className="px-3.5">
+        <StatsBar />
+      </View>
+    </View>
+  );
+}
+
 function CompactHeader() {
   return (
     <View className="z-10 flex-row items-center pl-1.5 pr-3.5">
@@ -37,11 +48,7 @@ export function ChatScreen() {
   return (
     <Screen>
       <View className="flex-1" testID="chat-layout" onLayout={handleLayout}>
-        {isCompact ? (
-          <CompactHeader />
-        ) : (
-          <PracticeHeader title="Pochi" avatar={<MascotAvatar size={36} />} />
-        )}
+        {isCompact ? <CompactHeader /> : <RegularHeader />}
         {/* The negative margin lets messages scroll beneath the floating stats bar. */}
         <View className="-mt-5 flex-1">
           <MessageList isCompact={isCompact} />

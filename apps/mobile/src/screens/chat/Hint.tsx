@@ -10,6 +10,8 @@ import { type Character, getRomajiLabel } from '../../domain/characters';
 import { getClosestCharacters } from '../../domain/deck';
 import { useChatStore, useKeyboardStore, useProgressStore } from '../../store/storeHooks';
 
+const SEND_INSTRUCTION = 'Tap it to send it';
+
 interface HintProps {
   messageId: number;
   character: Character;
@@ -23,8 +25,8 @@ function HintKana({ kana, isSendable }: { kana: string; isSendable: boolean }) {
   }
   return (
     <ScaleOnPress aria-label={`Send ${kana}`} onPress={() => sendReply(kana)}>
-      <View className="my-1 w-14 items-center rounded-button border-2 border-bubbleCorrect bg-surface">
-        <KanaText size={36}>{kana}</KanaText>
+      <View className="my-1.5 w-[52px] items-center rounded-button border-2 border-bubbleCorrect bg-surface">
+        <KanaText size={33}>{kana}</KanaText>
       </View>
     </ScaleOnPress>
   );
@@ -35,9 +37,12 @@ function SimilarCharacters({ character, isInline }: { character: Character; isIn
   const similarCharacters = getClosestCharacters(character, deckState);
   if (isInline) {
     return (
-      <RichText variant="detail" color="muted">
-        {`Looks like ${similarCharacters.map(({ kana }) => kana).join(' ')}`}
-      </RichText>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Text variant="caption" color="muted">
+          Looks like
+        </Text>
+        <KanaText size={18}>{similarCharacters.map(({ kana }) => kana).join(' ')}</KanaText>
+      </View>
     );
   }
   return (
@@ -56,7 +61,6 @@ export function Hint({ messageId, character, isCompact }: HintProps) {
   // Without a Japanese keyboard, tapping the kana is the only way to answer.
   const isSendable = isOpen && !hasJapaneseKeyboard;
   const romajiLabel = getRomajiLabel(character);
-  const sendInstruction = `Tap ${character.kana} to send it`;
 
   if (isCompact) {
     return (
@@ -64,7 +68,7 @@ export function Hint({ messageId, character, isCompact }: HintProps) {
         <HintKana kana={character.kana} isSendable={isSendable} />
         <View className="shrink">
           {isSendable && (
-            <RichText variant="detail">{`That’s **${romajiLabel}**. ${sendInstruction}`}</RichText>
+            <RichText variant="detail">{`Here’s **${romajiLabel}**. ${SEND_INSTRUCTION}`}</RichText>
           )}
           <TypingGuideView character={character} isCompact />
           <SimilarCharacters character={character} isInline />
@@ -74,13 +78,13 @@ export function Hint({ messageId, character, isCompact }: HintProps) {
   }
   return (
     <View className="gap-1">
-      <View className="-mb-1 flex-row items-center gap-3">
+      <View className="-my-1 flex-row items-center gap-3">
         <HintKana kana={character.kana} isSendable={isSendable} />
         <View className="shrink">
           <Text variant="label">{`Here’s ${romajiLabel}`}</Text>
-          <RichText variant="caption" color="muted">
-            {isSendable ? sendInstruction : 'Hints don’t count against you'}
-          </RichText>
+          <Text variant="caption" color="muted">
+            {isSendable ? SEND_INSTRUCTION : 'Hints don’t count against you'}
+          </Text>
         </View>
       </View>
       <TypingGuideView character={character} isCompact={false} />

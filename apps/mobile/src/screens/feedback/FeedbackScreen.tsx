@@ -2,10 +2,8 @@ import { countCodePoints, FEEDBACK_MAX_CODE_POINTS } from '@pochikana/contract';
 import { useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 import type { FeedbackRejection } from '../../domain/feedback';
 import { useFeedbackStore } from '../../store/storeHooks';
@@ -34,23 +32,23 @@ export function FeedbackScreen() {
   }
 
   return (
-    <Screen>
-      <ScreenHeader title="Send feedback" />
-      <ScreenBody className="gap-3 px-5 pt-1">
-        <Text variant="headline">{'What would make\nPochikana better?'}</Text>
-        <Text color="muted">
-          Your message is sent with the app version. Nothing links it to you, so we can’t reply.
-        </Text>
-        <FeedbackField key={fieldKey} codePointCount={codePointCount} />
-        <OutboxNotices onEdit={handleEdit} />
-      </ScreenBody>
-      <ScreenFooter>
+    <ScrollScreen
+      header={<ScreenHeader title="Send feedback" />}
+      footer={
         <Button
           label="Send"
           isDisabled={codePointCount === 0 || codePointCount > FEEDBACK_MAX_CODE_POINTS}
           onPress={handleSend}
         />
-      </ScreenFooter>
-    </Screen>
+      }
+      className="gap-3 px-5 pt-1"
+    >
+      <Text variant="headline">{'What would make\nPochikana better?'}</Text>
+      <Text color="muted">
+        Your message is sent with the app version. Nothing links it to you, so we can’t reply.
+      </Text>
+      <FeedbackField key={fieldKey} codePointCount={codePointCount} />
+      <OutboxNotices onEdit={handleEdit} />
+    </ScrollScreen>
   );
 }

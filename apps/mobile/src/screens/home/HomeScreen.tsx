@@ -6,8 +6,7 @@ import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { LinkItem } from '../../components/LinkItem';
 import { ListGroup } from '../../components/ListGroup';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { ScriptToggle } from '../../containers/ScriptToggle';
 import type { Mode } from '../../domain/attempt';
 import { getFocusSuggestion } from '../../domain/focusSuggestion';
@@ -18,6 +17,21 @@ import { DeckSummary } from './DeckSummary';
 import { Greeting } from './Greeting';
 import { ChatCard, QuizCard } from './ModeCards';
 import { SuggestionItem } from './SuggestionItem';
+
+function HomeHeader() {
+  const navigation = useAppNavigation();
+  return (
+    <View className="min-h-14 flex-row items-center justify-between pl-5 pr-2.5">
+      <Heading variant="title">Pochikana</Heading>
+      <IconButton
+        icon={Settings}
+        aria-label="Settings"
+        testID="open-settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
@@ -31,34 +45,23 @@ export function HomeScreen() {
   }
 
   return (
-    <Screen>
-      <View className="min-h-14 flex-row items-center justify-between pl-5 pr-2.5">
-        <Heading variant="title">Pochikana</Heading>
-        <IconButton
-          icon={Settings}
-          aria-label="Settings"
-          testID="open-settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+    <ScrollScreen header={<HomeHeader />} className="gap-4 px-5">
+      <Greeting progress={progress} />
+      <ScriptToggle />
+      <View className="mb-1.5 gap-3">
+        <QuizCard script={script} onPress={() => startMode('quiz')} />
+        <ChatCard script={script} onPress={() => startMode('chat')} />
       </View>
-      <ScreenBody className="gap-4 px-5">
-        <Greeting progress={progress} />
-        <ScriptToggle />
-        <View className="mb-1.5 gap-3">
-          <QuizCard script={script} onPress={() => startMode('quiz')} />
-          <ChatCard script={script} onPress={() => startMode('chat')} />
-        </View>
-        <DeckSummary progress={progress} />
-        <ListGroup isInset>
-          {suggestion && <SuggestionItem suggestion={suggestion} />}
-          <LinkItem
-            icon={LayoutGrid}
-            title="Progress"
-            testID="open-progress"
-            onPress={() => navigation.navigate('Progress')}
-          />
-        </ListGroup>
-      </ScreenBody>
-    </Screen>
+      <DeckSummary progress={progress} />
+      <ListGroup isInset>
+        {suggestion && <SuggestionItem suggestion={suggestion} />}
+        <LinkItem
+          icon={LayoutGrid}
+          title="Progress"
+          testID="open-progress"
+          onPress={() => navigation.navigate('Progress')}
+        />
+      </ListGroup>
+    </ScrollScreen>
   );
 }

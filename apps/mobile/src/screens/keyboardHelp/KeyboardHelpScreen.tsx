@@ -2,9 +2,8 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { RichText } from '../../components/RichText';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useSnackbarStore } from '../../store/storeHooks';
@@ -36,22 +35,19 @@ export function KeyboardHelpScreen() {
   }
 
   return (
-    <Screen>
-      <ScreenHeader title="Japanese keyboard" />
-      <ScreenBody className="gap-4 px-5 pt-1">
-        <Text variant="headline">{'Add it once.\nIt takes a minute.'}</Text>
-        {SETUP_STEPS[osName].map((step, index) => (
-          <View key={step} className="flex-row items-start gap-3">
-            <View className="min-w-[26px] items-center rounded-full bg-surfaceMuted py-0.5">
-              <Text font="semibold">{index + 1}</Text>
-            </View>
-            <RichText className="flex-1 pt-0.5">{step}</RichText>
+    <ScrollScreen header={<ScreenHeader title="Japanese keyboard" />} className="gap-4 px-5 pt-1">
+      <Text variant="headline">{'Add it once.\nIt takes a minute.'}</Text>
+      {SETUP_STEPS[osName].map((step, index) => (
+        <View key={step} className="flex-row items-start gap-3">
+          <View className="min-w-[26px] items-center rounded-full bg-surfaceMuted py-0.5">
+            <Text font="semibold">{index + 1}</Text>
           </View>
-        ))}
-        <Button label="Open Settings" onPress={handleOpenSettings} />
-        <View className="my-1 border-t border-divider" />
-        <FlickExercise />
-      </ScreenBody>
-    </Screen>
+          <RichText className="flex-1 pt-0.5">{step}</RichText>
+        </View>
+      ))}
+      <Button label="Open Settings" onPress={handleOpenSettings} />
+      <View className="my-1 border-t border-divider" />
+      <FlickExercise />
+    </ScrollScreen>
   );
 }

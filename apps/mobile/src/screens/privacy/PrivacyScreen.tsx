@@ -7,9 +7,8 @@ import { View } from 'react-native';
 
 import { Heading } from '../../components/Heading';
 import { Icon } from '../../components/Icon';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 
 // Keep in step with docs/privacy.md, which lists every field.
@@ -43,22 +42,19 @@ const TOPICS = [
 
 export function PrivacyScreen() {
   return (
-    <Screen>
-      <ScreenHeader title="What we collect" />
-      <ScreenBody className="gap-5 px-5 pt-1">
-        <Text variant="headline">{'Very little, and none\nof it is linked to you.'}</Text>
-        {TOPICS.map(({ icon, title, text }) => (
-          <View key={title} className="flex-row gap-3.5">
-            <Icon icon={icon} />
-            <View className="flex-1 gap-1">
-              <Heading>{title}</Heading>
-              <Text variant="detail" color="muted">
-                {text}
-              </Text>
-            </View>
+    <ScrollScreen header={<ScreenHeader title="What we collect" />} className="gap-5 px-5 pt-1">
+      <Text variant="headline">{'Very little, and none\nof it is linked to you.'}</Text>
+      {TOPICS.map(({ icon, title, text }) => (
+        <View key={title} className="flex-row gap-3.5">
+          <Icon icon={icon} />
+          <View className="flex-1 gap-1">
+            <Heading>{title}</Heading>
+            <Text variant="detail" color="muted">
+              {text}
+            </Text>
           </View>
-        ))}
-      </ScreenBody>
-    </Screen>
+        </View>
+      ))}
+    </ScrollScreen>
   );
 }

@@ -3,11 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { type Character, getRomajiLabel } from '../../domain/characters';
-import { getAccuracy, getCombinedStat } from '../../domain/characterStat';
+import type { Character } from '../../domain/characters';
 import { isInActiveDeck } from '../../domain/deck';
 import { toggleSelection } from '../../domain/focus';
-import { getMastery } from '../../domain/mastery';
 import type { ScriptProgress } from '../../domain/progress';
 import { useAppNavigation } from '../../navigation/routes';
 import { MasteryCell } from './MasteryCell';
@@ -70,27 +68,19 @@ export function ChartRow({
           )}
         </View>
       )}
-      {row.map((character, columnIndex) => (
-        <View key={columnIndex} className="flex-1">
-          {character && (
-            <Pressable
-              role={selectedIds ? 'checkbox' : 'button'}
-              aria-label={`${character.kana}, ${getRomajiLabel(character)}, ${getMastery(progress, character)}`}
-              aria-checked={selectedIds?.includes(character.id)}
-              disabled={selectedIds !== null && isLocked}
-              onPress={() => handlePress(character)}
-              className="grow active:opacity-70"
-            >
-              <MasteryCell
-                character={character}
-                mastery={getMastery(progress, character)}
-                recentAccuracy={getAccuracy(getCombinedStat(progress.stats, character.id).recent)}
-                isSelected={selectedIds?.includes(character.id) ?? false}
-              />
-            </Pressable>
-          )}
-        </View>
-      ))}
+      {row.map((character, columnIndex) =>
+        character ? (
+          <MasteryCell
+            key={columnIndex}
+            character={character}
+            progress={progress}
+            isSelected={selectedIds?.includes(character.id)}
+            onPress={() => handlePress(character)}
+          />
+        ) : (
+          <View key={columnIndex} className="flex-1" />
+        ),
+      )}
     </View>
   );
 }

@@ -1,13 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { Icon } from '../../components/Icon';
 import { KanaText } from '../../components/KanaText';
 import { Text } from '../../components/Text';
 import { type Character, getRomajiLabel } from '../../domain/characters';
-import type { Mastery } from '../../domain/mastery';
+import { getAccuracy, getCombinedStat } from '../../domain/characterStat';
+import { getMastery, type Mastery } from '../../domain/mastery';
+import type { ScriptProgress } from '../../domain/progress';
 import { useColors } from '../../theme/ThemeProvider';
 
 const APPEARANCES = {
@@ -15,27 +17,44 @@ const APPEARANCES = {
   learning: { borderClassName: 'border-primaryBorder', fill: 'primaryTint', color: 'foreground' },
   unseen: { borderClassName: 'border-disabled', fill: 'background', color: 'foreground' },
   locked: { borderClassName: 'border-surfaceMuted', fill: 'surfaceMuted', color: 'disabled' },
+  selected: { borderClassName: 'border-primary', fill: 'primary', color: 'onPrimary' },
 } as const;
+
+type Appearance = keyof typeof APPEARANCES;
+
+interface CellContentProps {
+  character: Character;
+  appearance: Appearance;
+  /** A learning cell is filled from the bottom up to this fraction. */
+  recentAccuracy: number;
+}
 
 interface MasteryCellProps {
   character: Character;
-  mastery: Mastery;
-  /** A learning cell is filled from the bottom up to this fraction. */
-  recentAccuracy: number;
-  isSelected: boolean;
+  progress: ScriptProgress;
+  /** Undefined unless the learner is choosing characters. */
+  isSelected: boolean | undefined;
+  onPress: () => void;
 }
 
-export const MasteryCell = memo(function MasteryCell({
+function getSelectionAppearance(mastery: Mastery, isSelected: boolean): Appearance {
+  if (isSelected) {
+    return 'selected';
+  }
+  // During a selection, solid green means selected.
+  return mastery === 'strong' ? 'learning' : mastery;
+}
+
+const CellContent = memo(function CellContent({
   character,
-  mastery,
+  appearance,
   recentAccuracy,
-  isSelected,
-}: MasteryCellProps) {
+}: CellContentProps) {
   const colors = useColors();
-  const { borderClassName, fill, color } = APPEARANCES[mastery];
+  const { borderClassName, fill, color } = APPEARANCES[appearance];
 
   return (
-    <View className="min-h-[62px] grow items-center justify-center overflow-hidden rounded-button pb-1">
+    <>
       <Svg
         width="100%"
         height="100%"
@@ -44,29 +63,47 @@ export const MasteryCell = memo(function MasteryCell({
         style={StyleSheet.absoluteFill}
       >
         <Rect width={1} height={1} fill={colors[fill]} />
-        {mastery === 'learning' && (
-          <Rect
-            y={1 - recentAccuracy}
-            width={1}
-            height={recentAccuracy}
-            fill={colors.primaryBorder}
-          />
+        {appearance === 'learning' && (
+          <Path d={`M0 1H1V${1 - recentAccuracy}H0Z`} fill={colors.primaryBorder} />
         )}
       </Svg>
-      <KanaText size={26} color={color}>
-        {character.kana}
-      </KanaText>
-      <Text variant="footnote" color={color} className="text-center">
-        {getRomajiLabel(character)}
-      </Text>
       <View
-        className={`absolute inset-0 rounded-button ${isSelected ? 'border-[3px] border-foreground' : `border ${borderClassName}`}`}
-      />
-      {isSelected && (
-        <View className="absolute right-0 top-0 rounded-bl-key bg-foreground p-[3px]">
-          <Icon icon={Check} color="background" size={13} strokeWidth={3.5} />
-        </View>
-      )}
-    </View>
+        className={`grow items-center justify-center rounded-button border pb-1 ${borderClassName}`}
+      >
+        <KanaText size={26} color={color}>
+          {character.kana}
+        </KanaText>
+        <Text variant="footnote" color={color} className="text-center">
+          {getRomajiLabel(character)}
+        </Text>
+        {appearance === 'selected' && (
+          <View className="absolute right-1 top-1">
+            <Icon icon={Check} color={color} size={12} strokeWidth={3.5} />
+          </View>
+        )}
+      </View>
+    </>
   );
 });
+
+export function MasteryCell({ character, progress, isSelected, onPress }: MasteryCellProps) {
+  const mastery = getMastery(progress, character);
+  const isSelecting = isSelected !== undefined;
+
+  return (
+    <Pressable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={`${character.kana}, ${getRomajiLabel(character)}, ${mastery}`}
+      aria-checked={isSelected}
+      disabled={isSelecting && mastery === 'locked'}
+      onPress={onPress}
+      className="min-h-[62px] flex-1 overflow-hidden rounded-button active:opacity-70"
+    >
+      <CellContent
+        character={character}
+        appearance={isSelecting ? getSelectionAppearance(mastery, isSelected) : mastery}
+        recentAccuracy={getAccuracy(getCombinedStat(progress.stats, character.id).recent)}
+      />
+    </Pressable>
+  );
+}

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { ScriptToggle } from '../../containers/ScriptToggle';
@@ -18,23 +16,22 @@ import { MasteryLegend } from './MasteryLegend';
 
 function SelectionInstruction() {
   return (
-    <View className="min-h-11 justify-center">
-      <Text color="muted">Tap characters to practise, or a circle for its whole row.</Text>
+    <View className="gap-1">
+      <Text variant="headline">Choose what to practise</Text>
+      <Text color="muted">Tap characters, or a circle for a whole row.</Text>
     </View>
   );
 }
 
-function SelectionFooter({ selectedIds }: { selectedIds: string[] }) {
+function PractiseButton({ selectedIds }: { selectedIds: string[] }) {
   const navigation = useAppNavigation();
   const isEmpty = selectedIds.length === 0;
   return (
-    <ScreenFooter>
-      <Button
-        label={isEmpty ? 'Practise' : `Practise ${formatCount(selectedIds.length, 'character')}`}
-        isDisabled={isEmpty}
-        onPress={() => navigation.navigate('Focus', { characterIds: selectedIds })}
-      />
-    </ScreenFooter>
+    <Button
+      label={isEmpty ? 'Practise' : `Practise ${formatCount(selectedIds.length, 'character')}`}
+      isDisabled={isEmpty}
+      onPress={() => navigation.navigate('Focus', { characterIds: selectedIds })}
+    />
   );
 }
 
@@ -44,26 +41,37 @@ export function ProgressScreen() {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
 
   return (
-    <Screen>
-      <ScreenHeader
-        title="Progress"
-        action={
-          selectedIds ? (
-            <TextButton label="Cancel" onPress={() => setSelectedIds(null)} />
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title="Progress"
+          action={
+            selectedIds ? (
+              <TextButton label="Cancel" onPress={() => setSelectedIds(null)} />
+            ) : (
+              <TextButton label="Select" onPress={() => setSelectedIds([])} />
+            )
+          }
+        />
+      }
+      footer={selectedIds && <PractiseButton selectedIds={selectedIds} />}
+      className="gap-6"
+    >
+      <View className="gap-4 px-5">
+        {/* Both alternatives have this height, so that the chart stays in place. */}
+        <View className="min-h-20 justify-center gap-4">
+          {selectedIds ? (
+            <SelectionInstruction />
           ) : (
-            <TextButton label="Select" onPress={() => setSelectedIds([])} />
-          )
-        }
-      />
-      <ScreenBody className="gap-6">
-        <View className="gap-4 px-5">
-          {selectedIds ? <SelectionInstruction /> : <ScriptToggle />}
-          <MasteryLegend progress={progress} />
-          <MasteryChart progress={progress} selectedIds={selectedIds} onSelect={setSelectedIds} />
+            <>
+              <ScriptToggle />
+              <MasteryLegend progress={progress} />
+            </>
+          )}
         </View>
-        {!selectedIds && <History progress={progress} />}
-      </ScreenBody>
-      {selectedIds && <SelectionFooter selectedIds={selectedIds} />}
-    </Screen>
+        <MasteryChart progress={progress} selectedIds={selectedIds} onSelect={setSelectedIds} />
+      </View>
+      {!selectedIds && <History progress={progress} />}
+    </ScrollScreen>
   );
 }

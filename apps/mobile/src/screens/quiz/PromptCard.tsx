@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { KanaText } from '../../components/KanaText';
+import { UnlockBadge } from '../../components/OutcomeBadges';
 import { Text } from '../../components/Text';
 import { type Character, getRomajiLabel } from '../../domain/characters';
 import type { Question } from '../../domain/question';
@@ -56,16 +57,23 @@ export function PromptCard({ question }: { question: Question }) {
   const incorrectOption = useQuizStore(({ answer }) =>
     answer?.correct ? undefined : answer?.option,
   );
+  const hasUnlockedDakuten = useQuizStore(({ answer }) => answer?.hasUnlockedDakuten === true);
   const sizes = useIsShortScreen() ? SHORT_SCREEN_SIZES : REGULAR_SIZES;
 
   return (
     <View
-      className="grow rounded-sheet border border-divider bg-surface px-2 py-4"
+      className="grow rounded-sheet border border-divider bg-surface px-2 py-3"
       style={shadows.card}
     >
-      <Text variant="detail" color="muted" className="text-center">
-        {incorrectOption ? 'Not quite' : INSTRUCTIONS[question.direction]}
-      </Text>
+      <View className="min-h-[30px] items-center justify-center">
+        {hasUnlockedDakuten ? (
+          <UnlockBadge />
+        ) : (
+          <Text variant="detail" color="muted">
+            {incorrectOption ? 'Not quite' : INSTRUCTIONS[question.direction]}
+          </Text>
+        )}
+      </View>
       <View className="grow flex-row items-center justify-center gap-5">
         {incorrectOption ? (
           <>

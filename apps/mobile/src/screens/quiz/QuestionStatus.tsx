@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AnimatedEntrance } from '../../components/AnimatedEntrance';
-import { BestTimeBadge, UnlockBadge } from '../../components/OutcomeBadges';
+import { BestTimeBadge } from '../../components/OutcomeBadges';
 import { RichText } from '../../components/RichText';
 import { TutorBubble } from '../../components/TutorBubble';
 import { getRomajiLabel } from '../../domain/characters';
@@ -10,7 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuizStore } from '../../store/storeHooks';
 import { getAnnouncement } from './quizText';
 
-/** The hint and the badges. It keeps its height when empty, so that the options never move. */
+/** The hint or the record badge. It keeps its height when empty, so that the options never move. */
 export function QuestionStatus({ question }: { question: Question }) {
   const answer = useQuizStore(state => state.answer);
   const isHintVisible = useQuizStore(state => state.isHintVisible);
@@ -18,7 +18,7 @@ export function QuestionStatus({ question }: { question: Question }) {
   useAnnouncement(getAnnouncement(question, answer, isHintVisible));
 
   return (
-    <View className="min-h-[60px] items-center justify-center gap-0.5">
+    <View className="min-h-[60px] items-center justify-center">
       {isHintVisible && (
         <AnimatedEntrance effect="rise">
           <TutorBubble hasAvatar testID="hint">
@@ -29,7 +29,6 @@ export function QuestionStatus({ question }: { question: Question }) {
         </AnimatedEntrance>
       )}
       {answer && answer.newBestMs !== null && <BestTimeBadge bestMs={answer.newBestMs} />}
-      {answer?.hasUnlockedDakuten && <UnlockBadge />}
     </View>
   );
 }

@@ -1,6 +1,9 @@
+import { View } from 'react-native';
+
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { PracticeHeader } from '../../containers/PracticeHeader';
+import { StatsBar } from '../../containers/StatsBar';
 import { usePracticeScreen } from '../../hooks/usePracticeScreen';
 import { useQuizStore } from '../../store/storeHooks';
 import { OptionGrid } from './OptionGrid';
@@ -26,6 +29,9 @@ export function QuizScreen() {
   return (
     <Screen>
       <PracticeHeader title="Quiz" />
+      <View className="z-10 px-5">
+        <StatsBar />
+      </View>
       <ScreenBody className="px-5 pt-4">
         <CurrentQuestion />
       </ScreenBody>

@@ -9,6 +9,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { isResetConfirmed, RESET_CONFIRMATION } from '../../domain/reset';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useProgressStore, useSnackbarStore } from '../../store/storeHooks';
 
@@ -20,6 +21,7 @@ const LATIN_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'ascii-capable' : 'visible-p
 export function ResetSheet({ navigation }: ScreenProps<'Reset'>) {
   const resetProgress = useProgressStore(state => state.resetProgress);
   const showSnackbar = useSnackbarStore(state => state.showSnackbar);
+  const isShortScreen = useIsShortScreen();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   function handleReset() {
@@ -44,6 +46,8 @@ export function ResetSheet({ navigation }: ScreenProps<'Reset'>) {
         </Text>
         <TextField
           aria-label={FIELD_LABEL}
+          // On a short screen, the keyboard would hide the warning before it is read.
+          autoFocus={!isShortScreen}
           autoCapitalize="characters"
           autoCorrect={false}
           keyboardType={LATIN_KEYBOARD_TYPE}

@@ -20,9 +20,7 @@ export function SessionTotals({ session }: { session: Session }) {
           aria-label={`${label}: ${value}`}
           className={`min-w-[33%] grow items-center border-divider px-1 ${index > 0 ? 'border-l' : ''}`}
         >
-          <Text variant="display" isTabular>
-            {value}
-          </Text>
+          <Text variant="display">{value}</Text>
           <Text variant="caption" color="muted">
             {label}
           </Text>

@@ -2,9 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { MascotMessage } from '../../components/MascotMessage';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
-import { ScreenFooter } from '../../components/ScreenFooter';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { ConfusionPairList } from '../../containers/ConfusionPairList';
 import { getRepeatOptions } from '../../domain/session';
 import { useStartSession } from '../../hooks/useStartSession';
@@ -20,25 +18,28 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
   const hasAnswers = session.answered > 0;
 
   return (
-    <Screen isUnderStatusBar={session.hasUnlockedDakuten}>
-      <ScreenBody className={session.hasUnlockedDakuten ? '' : 'justify-center pt-5'}>
-        {session.hasUnlockedDakuten ? (
-          <UnlockCelebration script={session.script} />
-        ) : (
-          <MascotMessage {...getSummaryMessage(route.params)} />
-        )}
-        {hasAnswers && (
-          <View className="gap-5 px-5 pt-5">
-            <SessionTotals session={session} />
-            <BestTimeList bestTimes={session.newBestTimes} />
-            <ConfusionPairList pairs={session.confusionPairs} />
-          </View>
-        )}
-      </ScreenBody>
-      <ScreenFooter>
-        <Button label="Go again" onPress={() => startSession(getRepeatOptions(session))} />
-        <Button label="Home" variant="secondary" onPress={() => navigation.popToTop()} />
-      </ScreenFooter>
-    </Screen>
+    <ScrollScreen
+      hasTopInset={!session.hasUnlockedDakuten}
+      footer={
+        <>
+          <Button label="Go again" onPress={() => startSession(getRepeatOptions(session))} />
+          <Button label="Home" variant="secondary" onPress={() => navigation.popToTop()} />
+        </>
+      }
+      className={session.hasUnlockedDakuten ? '' : 'justify-center pt-5'}
+    >
+      {session.hasUnlockedDakuten ? (
+        <UnlockCelebration script={session.script} />
+      ) : (
+        <MascotMessage {...getSummaryMessage(route.params)} />
+      )}
+      {hasAnswers && (
+        <View className="gap-5 px-5 pt-5">
+          <SessionTotals session={session} />
+          <BestTimeList bestTimes={session.newBestTimes} />
+          <ConfusionPairList pairs={session.confusionPairs} />
+        </View>
+      )}
+    </ScrollScreen>
   );
 }

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 
 import { MascotMessage } from '../../components/MascotMessage';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePurchaseStore } from '../../store/storeHooks';
 import { StoreUnavailable } from './StoreUnavailable';
@@ -39,36 +38,33 @@ export function TipJarScreen() {
   }, [loadCatalog]);
 
   return (
-    <Screen>
-      <ScreenHeader title="Tip jar" />
-      <ScreenBody className="gap-6 pt-5">
-        <MascotMessage {...(hasTipped ? THANK_YOU : INVITATION)} />
-        {checkout?.status === 'pending' && (
-          <View className="px-5">
-            <Notice
-              variant="neutral"
-              icon={Hourglass}
-              title="Your tip awaits approval"
-              description="It will go through once the store confirms it. There’s no need to stay here."
-            />
-          </View>
-        )}
-        {checkout?.status === 'failure' && (
-          <View className="px-5">
-            <Notice
-              variant="error"
-              icon={CircleAlert}
-              title="The tip didn’t go through"
-              description={checkout.reason}
-            />
-          </View>
-        )}
-        {catalog.status === 'unavailable' ? (
-          <StoreUnavailable onRetry={() => void loadCatalog()} />
-        ) : (
-          <TierList tiers={catalog.status === 'ready' ? catalog.tiers : null} />
-        )}
-      </ScreenBody>
-    </Screen>
+    <ScrollScreen header={<ScreenHeader title="Tip jar" />} className="gap-6 pt-5">
+      <MascotMessage {...(hasTipped ? THANK_YOU : INVITATION)} />
+      {checkout?.status === 'pending' && (
+        <View className="px-5">
+          <Notice
+            variant="neutral"
+            icon={Hourglass}
+            title="Your tip awaits approval"
+            description="It will go through once the store confirms it. There’s no need to stay here."
+          />
+        </View>
+      )}
+      {checkout?.status === 'failure' && (
+        <View className="px-5">
+          <Notice
+            variant="error"
+            icon={CircleAlert}
+            title="The tip didn’t go through"
+            description={checkout.reason}
+          />
+        </View>
+      )}
+      {catalog.status === 'unavailable' ? (
+        <StoreUnavailable onRetry={() => void loadCatalog()} />
+      ) : (
+        <TierList tiers={catalog.status === 'ready' ? catalog.tiers : null} />
+      )}
+    </ScrollScreen>
   );
 }
