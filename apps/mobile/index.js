@@ -1,3 +1,5 @@
+import './global.css';
+
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
