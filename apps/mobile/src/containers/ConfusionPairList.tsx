@@ -5,7 +5,6 @@ import { Section } from '../components/Section';
 import { Text } from '../components/Text';
 import { getCharacter, getRomajiLabel } from '../domain/characters';
 import type { ConfusionPair } from '../domain/confusionPairs';
-import { formatList } from '../domain/format';
 import { useAppNavigation } from '../navigation/routes';
 
 const MAX_PAIR_COUNT = 5;
@@ -13,7 +12,7 @@ const MAX_PAIR_COUNT = 5;
 function ConfusionPairItem({ pair: { characterIds, count } }: { pair: ConfusionPair }) {
   const navigation = useAppNavigation();
   const characters = characterIds.map(getCharacter);
-  const readings = formatList(characters.map(getRomajiLabel));
+  const readings = characters.map(getRomajiLabel).join(' and ');
   const frequency = count === 1 ? 'once' : `${count} times`;
 
   return (

@@ -27,8 +27,3 @@ export function formatAccuracy(correctCount: number, answerCount: number): strin
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
-
-/** "a", "a and b", "a, b and c". */
-export function formatList(items: string[]): string {
-  return [...items.slice(0, -2), items.slice(-2).join(' and ')].join(', ');
-}

@@ -6,7 +6,7 @@ import { drawWeightedItem, type GetRandomNumber } from './random';
 import type { SessionOptions } from './session';
 
 /** From 1 for all recent answers correct, to 4 for none correct or an unseen character. */
-export function getSelectionWeight({ recent }: CharacterStat): number {
+function getSelectionWeight({ recent }: CharacterStat): number {
   return 1 + 3 * (1 - getAccuracy(recent));
 }
 

@@ -4,7 +4,6 @@ import Sprout from 'lucide-react-native/icons/sprout';
 
 import { LinkItem } from '../../components/LinkItem';
 import type { FocusSuggestion } from '../../domain/focusSuggestion';
-import { formatList } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
 
 function describeSuggestion({ reason, characters }: FocusSuggestion) {
@@ -19,7 +18,7 @@ function describeSuggestion({ reason, characters }: FocusSuggestion) {
       return { icon: LockOpen, title: `Practise the last ${remainder} to unlock` };
     }
     case 'confusionPair':
-      return { icon: ArrowLeftRight, title: `Tell ${formatList(kanaList)} apart` };
+      return { icon: ArrowLeftRight, title: `Tell ${kanaList.join(' and ')} apart` };
   }
 }
 

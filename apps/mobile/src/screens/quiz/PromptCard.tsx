@@ -64,6 +64,7 @@ export function PromptCard({ question }: { question: Question }) {
     <View
       className="grow rounded-sheet border border-divider bg-surface px-2 py-3"
       style={shadows.card}
+      testID="quiz-card"
     >
       <View className="min-h-[30px] items-center justify-center">
         {hasUnlockedDakuten ? (

@@ -1,0 +1,44 @@
+import { joinKana, parseKana } from '../../test/support/answers';
+import { DECK_CASES } from '../../test/support/decks';
+import { getCharacter } from './characters';
+import { getActiveDeck } from './deck';
+import { getFocusPadding, toggleSelection } from './focus';
+import { EMPTY_SNAPSHOT } from './progress';
+
+describe('getFocusPadding', () => {
+  const katakanaDeckState = EMPTY_SNAPSHOT.scripts.katakana.deckState;
+
+  it.each(DECK_CASES)(
+    'pads each character of the $name deck to four of that deck',
+    ({ progress }) => {
+      const deck = getActiveDeck(progress.deckState);
+      for (const character of deck) {
+        const focus = [character, ...getFocusPadding([character], progress.deckState)];
+        expect(deck.filter(member => focus.includes(member))).toHaveLength(4);
+      }
+    },
+  );
+
+  it('pads a pair with the closest lookalike of each', () => {
+    expect(joinKana(getFocusPadding(parseKana('シツ'), katakanaDeckState))).toBe('ンソ');
+  });
+
+  it.each(['アイウエ', 'アイウエオ'])('adds nothing to %s', kanaText => {
+    expect(getFocusPadding(parseKana(kanaText), katakanaDeckState)).toEqual([]);
+  });
+});
+
+describe('toggleSelection', () => {
+  it.each([
+    ['か', 'あ', 'あか'],
+    ['あか', 'あ', 'か'],
+    ['い', 'あいう', 'あいう'],
+    ['あいうか', 'あいう', 'か'],
+  ])('turns %s, toggled with %s, into %s', (selectedKana, toggledKana, expectedKana) => {
+    const selectedIds = toggleSelection(
+      parseKana(selectedKana).map(({ id }) => id),
+      parseKana(toggledKana),
+    );
+    expect(joinKana(selectedIds.map(getCharacter))).toBe(expectedKana);
+  });
+});
