@@ -5,6 +5,7 @@ import { seedProfile } from '../dev/samples/profiles';
 import { getStoredTipPurchases } from '../src/storage/settingsFormat';
 import { launchApp, pressLabels, relaunchApp } from './support/app';
 import { advanceTime, device, setOnline } from './support/device';
+import { openFeedback, sendFeedback } from './support/feedback';
 import {
   answerCorrectly,
   answerQuestions,
@@ -13,7 +14,7 @@ import {
   getQuizOptions,
   launchChat,
   launchQuiz,
-  selectOption,
+  MODE_CASES,
   sendReply,
 } from './support/practice';
 import { readAttempts, readStat, seedAnswers } from './support/progress';
@@ -128,25 +129,25 @@ describe('6. hint', () => {
   });
 });
 
-describe.each([
-  { mode: 'quiz', launchSession: launchQuiz, giveAnswer: () => selectOption({ correct: true }) },
-  { mode: 'chat', launchSession: launchChat, giveAnswer: () => sendReply('か') },
-])('7. record in the $mode', ({ mode, launchSession, giveAnswer }) => {
-  beforeEach(async () => {
-    seedAnswers('か', { mode, responseMs: 2000 });
-    await launchSession('か');
-    await advanceTime(1200);
-    await giveAnswer();
-  });
+describe.each(MODE_CASES)(
+  '7. record in the $mode',
+  ({ mode, launchSession, giveCorrectAnswer }) => {
+    beforeEach(async () => {
+      seedAnswers('か', { mode, responseMs: 2000 });
+      await launchSession('か');
+      await advanceTime(1200);
+      await giveCorrectAnswer();
+    });
 
-  it('shows a new-best badge', () => {
-    expect(screen.getByTestId('best-time-badge')).toHaveTextContent('New best: 1.2 s');
-  });
+    it('shows a new-best badge', () => {
+      expect(screen.getByTestId('best-time-badge')).toHaveTextContent('New best: 1.2 s');
+    });
 
-  it('sets bestMs to 1,200', () => {
-    expect(readStat('か', mode).bestMs).toBe(1200);
-  });
-});
+    it('sets bestMs to 1,200', () => {
+      expect(readStat('か', mode).bestMs).toBe(1200);
+    });
+  },
+);
 
 describe('8. unlock', () => {
   beforeEach(async () => {
@@ -181,10 +182,8 @@ describe('9. stats bar', () => {
 describe('10. offline feedback', () => {
   beforeEach(async () => {
     await setOnline(false);
-    await launchApp();
-    await pressLabels('Settings', 'Send feedback');
-    fireEvent.changeText(screen.getByLabelText('Your feedback'), 'More words, please');
-    await pressLabels('Send');
+    await openFeedback();
+    await sendFeedback('More words, please');
   });
 
   it('is queued without a request', () => {

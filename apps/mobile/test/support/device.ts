@@ -1,12 +1,17 @@
 import { act } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { createFakeDependencies } from '../../dev/fakes/dependencies';
 
 /** The current test's phone. Its storage outlives a relaunch of the app. */
 export let device: ReturnType<typeof createFakeDependencies>;
 
+export function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+}
+
 export function resetDevice() {
+  setFontScale(1);
   device = createFakeDependencies(Platform.OS);
   jest.spyOn(device, 'getRandomNumber');
   jest

@@ -74,3 +74,21 @@ export async function sendReply(text) {
   fireEvent.changeText(screen.getByTestId('chat-input'), text);
   await pressLabels('Send');
 }
+
+/** Sets the height that the keyboard leaves for the chat. */
+export function resizeChat(height) {
+  fireEvent(screen.getByTestId('chat-layout'), 'layout', { nativeEvent: { layout: { height } } });
+}
+
+export const MODE_CASES = [
+  {
+    mode: 'quiz',
+    launchSession: launchQuiz,
+    giveCorrectAnswer: () => selectOption({ correct: true }),
+  },
+  {
+    mode: 'chat',
+    launchSession: launchChat,
+    giveCorrectAnswer: () => sendReply(getChatCharacter().kana),
+  },
+];
