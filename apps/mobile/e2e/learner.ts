@@ -32,7 +32,9 @@ export async function findOption(page, { correct }) {
   const prompt = await page.getByTestId('quiz-prompt').textContent();
   const options = page.getByTestId('quiz-option');
   const labels = await options.allTextContents();
-  return options.nth(labels.findIndex(label => (readAsHiragana(label) === readAsHiragana(prompt)) === correct));
+  return options.nth(
+    labels.findIndex(label => (readAsHiragana(label) === readAsHiragana(prompt)) === correct),
+  );
 }
 
 export async function selectOption(page, { correct }) {
