@@ -6,8 +6,8 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { consumeOption, readOption } from './options';
+import { enableRomajiConversion, keepFieldFocusOnPress } from './phoneKeyboard';
 import { PreviewControls } from './PreviewControls';
-import { enableRomajiConversion } from './romajiInput';
 import { seedProfile } from './samples/profiles';
 
 const dependencies = createPreviewDependencies();
@@ -16,6 +16,7 @@ const profileName = consumeOption('profile');
 if (profileName !== 'stored') {
   seedProfile(dependencies.progressStorage, profileName);
 }
+keepFieldFocusOnPress();
 if (readOption('keyboard') === 'ja') {
   enableRomajiConversion();
 }

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { seedProfile } from '../dev/samples/profiles';
 import { getLastAnnouncement, pressLabels } from './support/app';
-import { advanceTime, device } from './support/device';
+import { advanceTime, device, emitAppStateEvent } from './support/device';
 import { getQuizCharacter, getQuizOptions, launchQuiz, selectOption } from './support/practice';
 import { readAttempts, readStat, seedAnswers } from './support/progress';
 import { seedSettings } from './support/settings';
@@ -47,6 +47,7 @@ describe('asking ぬ', () => {
   it('stores the attempt before the next question', async () => {
     await advanceTime(1500);
     await pressLabels('me');
+    await advanceTime(999);
     expect(readAttempts()).toEqual([
       {
         id: expect.any(String),
@@ -58,18 +59,31 @@ describe('asking ぬ', () => {
         correct: false,
         responseMs: 1500,
         hintShown: false,
-        at: Date.now(),
+        at: Date.now() - 999,
       },
     ]);
   });
 
+  it.each([
+    ['Finish', () => pressLabels('Finish')],
+    ['backgrounding', () => emitAppStateEvent('change', 'background')],
+  ])('stores the attempt when %s follows the tap at once', async (_name, interrupt) => {
+    await pressLabels('nu');
+    await interrupt();
+    expect(readAttempts()).toHaveLength(1);
+  });
+
   it('records one attempt for a double tap', async () => {
     await pressLabels('nu', 'nu');
+    await advanceTime(1000);
     expect(readAttempts()).toHaveLength(1);
   });
 
   it('ignores a tap on another option during the pause', async () => {
-    await pressLabels('me', 'nu');
+    await pressLabels('me');
+    await advanceTime(500);
+    await pressLabels('nu');
+    await advanceTime(500);
     expect(readAttempts()).toMatchObject([{ correct: false }]);
   });
 
@@ -83,7 +97,7 @@ describe('asking ぬ', () => {
 
   it('sets the baseline bestMs without a badge', async () => {
     await advanceTime(700);
-    await pressLabels('nu');
+    await selectOption({ correct: true });
     expect(readStat('ぬ', 'quiz').bestMs).toBe(700);
     expect(screen.queryByTestId('best-time-badge')).toBeNull();
   });
@@ -111,7 +125,7 @@ describe('asking ぬ', () => {
   });
 
   it('announces the result', async () => {
-    await pressLabels('me');
+    await selectOption({ correct: false });
     expect(getLastAnnouncement()).toBe('Not quite. ぬ is nu');
   });
 });

@@ -3,9 +3,9 @@ import { Profiler } from 'react';
 import { Text } from 'react-native';
 
 import { App } from '../src/App';
-import { getTextContent, pressLabels } from './support/app';
+import { getTextContent, pressElement, pressLabels } from './support/app';
 import { advanceTime, device } from './support/device';
-import { getChatCharacter, selectOption, sendReply } from './support/practice';
+import { getChatCharacter, getOptionButton, sendReply } from './support/practice';
 
 const onCommit = jest.fn();
 const renderText = jest.spyOn(Text.prototype, 'render');
@@ -38,12 +38,23 @@ it.each(['Quiz', 'Chat'])(
   },
 );
 
-it('renders only the options and the changed stats, in one commit, for a quiz answer', async () => {
-  await launchProfiled('Quiz');
-  const optionLabels = screen.getAllByTestId('quiz-option').map(getTextContent);
-  expect(await recordRenders(() => selectOption({ correct: true }))).toEqual({
-    commitCount: 1,
-    renderedTexts: new Set(['1', '100%', ...optionLabels]),
+describe('a correct quiz answer', () => {
+  beforeEach(() => launchProfiled('Quiz'));
+
+  it('first renders only the selected option, in one commit', async () => {
+    const button = getOptionButton({ correct: true });
+    expect(await recordRenders(() => pressElement(button))).toEqual({
+      commitCount: 1,
+      renderedTexts: new Set([getTextContent(button)]),
+    });
+  });
+
+  it('then renders only the changed stats, in one commit', async () => {
+    await pressElement(getOptionButton({ correct: true }));
+    expect(await recordRenders(() => advanceTime(999))).toEqual({
+      commitCount: 1,
+      renderedTexts: new Set(['1', '100%']),
+    });
   });
 });
 

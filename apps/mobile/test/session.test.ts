@@ -13,8 +13,8 @@ describe.each(MODE_CASES)('a $mode', ({ mode, launchSession, giveCorrectAnswer }
   beforeEach(async () => {
     await launchSession();
     await advanceTime(2000);
-    await giveCorrectAnswer();
     answeredAt = Date.now();
+    await giveCorrectAnswer();
   });
 
   it.each(['Finish', 'Back'])('shows the summary after %s', async label => {
@@ -41,7 +41,7 @@ describe.each(MODE_CASES)('a $mode', ({ mode, launchSession, giveCorrectAnswer }
     ['background', suspendApp],
   ])('left idle in the %s', (_state, waitIdle) => {
     it('ends 30 minutes after the last answer', async () => {
-      await waitIdle(IDLE_TIMEOUT_MS - 1);
+      await waitIdle(answeredAt + IDLE_TIMEOUT_MS - 1 - Date.now());
       expect(screen.queryByText('Welcome back')).toBeNull();
       await waitIdle(1);
       expect(screen.getByText('Welcome back')).toBeOnTheScreen();

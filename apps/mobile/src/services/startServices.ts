@@ -10,6 +10,8 @@ export function startServices(dependencies: AppDependencies, stores: Stores): Un
   const cleanups = [
     dependencies.subscribeToUncaughtErrors(stores.diagnosticsStore.getState().recordError),
     subscribeToAppActivity(isActive => stores.promptTimer.setPaused('appInactive', !isActive)),
+    // Android holds the quiz's recording timer in the background, where a kill can come first.
+    subscribeToAppActivity(stores.sessionStore.getState().recordAttempt),
     startIdleTimeout(stores.sessionStore),
     startFeedbackQueue(dependencies, stores.feedbackStore),
     startDiagnosticsUploader(dependencies, stores),

@@ -49,7 +49,7 @@ export function createChatStore(sessionStore: SessionStore) {
       },
       sendReply(text) {
         const { openPrompt } = get();
-        const { session, recordAttempt } = sessionStore.getState();
+        const { session, captureAttempt, recordAttempt } = sessionStore.getState();
         const reply = normalizeInput(text);
         if (!session || !openPrompt || reply === '') {
           return;
@@ -62,13 +62,13 @@ export function createChatStore(sessionStore: SessionStore) {
           ...createTutorMessages(getResponseLines(grade, reply, character)),
         );
         if (grade.result !== 'unscored') {
-          const outcome = recordAttempt(session, {
+          captureAttempt(session, {
             characterId: character.id,
             direction: 'typing',
             correct,
             answeredCharacterId: correct ? undefined : findCharacterByKana(reply)?.id,
           });
-          postMessages(...createOutcomeMessages(outcome));
+          postMessages(...createOutcomeMessages(recordAttempt()));
         }
         if (correct) {
           postNextPrompt(session);

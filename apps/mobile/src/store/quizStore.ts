@@ -9,17 +9,16 @@ import type { ProgressStore } from './progressStore';
 import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 
+/** The result is drawn first. Storing the answer and updating the stats would delay its frame. */
+export const RECORD_DELAY_MS = 50;
 const NEXT_QUESTION_DELAY_MS = 1000;
-
-export interface QuizAnswer extends AttemptOutcome {
-  option: Character;
-  correct: boolean;
-}
 
 export interface QuizState {
   question: Question | null;
   /** Set from the tap until the next question. */
-  answer: QuizAnswer | null;
+  answer: { option: Character; correct: boolean } | null;
+  /** Set once the answer is recorded. */
+  outcome: AttemptOutcome | null;
   isHintVisible: boolean;
   showNextQuestion: () => void;
   selectOption: (option: Character) => void;
@@ -41,6 +40,7 @@ export function createQuizStore(
   return createStore<QuizState>((set, get) => ({
     question: null,
     answer: null,
+    outcome: null,
     isHintVisible: false,
     showNextQuestion() {
       clearTimeout(nextQuestionTimeoutId);
@@ -55,23 +55,24 @@ export function createQuizStore(
         directionSetting: settingsStore.getState().settings.direction,
       };
       const question = createQuestion(character, context, getRandomNumber);
-      set({ question, answer: null, isHintVisible: false });
+      set({ question, answer: null, outcome: null, isHintVisible: false });
     },
     selectOption(option) {
       const { question, answer, showNextQuestion } = get();
-      const { session, recordAttempt } = sessionStore.getState();
+      const { session, captureAttempt, recordAttempt } = sessionStore.getState();
       if (!session || !question || answer) {
         return;
       }
       promptTimer.cancelHint();
       const correct = option.id === question.character.id;
-      const outcome = recordAttempt(session, {
+      captureAttempt(session, {
         characterId: question.character.id,
         direction: question.direction,
         correct,
         answeredCharacterId: correct ? undefined : option.id,
       });
-      set({ answer: { ...outcome, option, correct } });
+      set({ answer: { option, correct } });
+      setTimeout(() => set({ outcome: recordAttempt() }), RECORD_DELAY_MS);
       nextQuestionTimeoutId = setTimeout(showNextQuestion, NEXT_QUESTION_DELAY_MS);
     },
   }));

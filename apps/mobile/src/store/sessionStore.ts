@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { AppDependencies } from '../dependencies';
-import type { AttemptOutcome } from '../domain/applyAttempt';
+import { type AttemptOutcome, NO_OUTCOME } from '../domain/applyAttempt';
 import type { Attempt } from '../domain/attempt';
 import { type Character, getCharacter, getSpokenText } from '../domain/characters';
 import { selectNextCharacter } from '../domain/selection';
@@ -27,7 +27,10 @@ interface SessionState {
   startSession: (options: SessionOptions) => void;
   /** Draws the next character and starts its timer. */
   startPrompt: (session: Session, onHint: (character: Character) => void) => Character;
-  recordAttempt: (session: Session, answer: Answer) => AttemptOutcome;
+  /** Reads the timer, and holds the attempt for `recordAttempt`. */
+  captureAttempt: (session: Session, answer: Answer) => void;
+  /** Applies and stores the captured attempt, if there is one. */
+  recordAttempt: () => AttemptOutcome;
   endSession: (endReason: SessionResult['endReason']) => void;
 }
 
@@ -44,6 +47,7 @@ export function createSessionStore(
   { progressStore, settingsStore, promptTimer }: Collaborators,
 ) {
   let previousCharacterId: string | null = null;
+  let capturedAttempt: Attempt | null = null;
 
   function playAnswerFeedback({ characterId, correct }: Answer) {
     const { settings } = settingsStore.getState();
@@ -73,20 +77,29 @@ export function createSessionStore(
       promptTimer.start(() => onHint(character));
       return character;
     },
-    recordAttempt(session, answer) {
-      const appliedAttempt = progressStore.getState().saveAttempt(session, {
+    captureAttempt(session, answer) {
+      capturedAttempt = {
         id: createUuid(),
         sessionId: session.id,
         mode: session.mode,
         ...answer,
         ...promptTimer.getReading(),
         at: Date.now(),
-      });
-      set({ session: appliedAttempt.session });
+      };
       playAnswerFeedback(answer);
+    },
+    recordAttempt() {
+      const { session } = get();
+      if (!session || !capturedAttempt) {
+        return NO_OUTCOME;
+      }
+      const appliedAttempt = progressStore.getState().saveAttempt(session, capturedAttempt);
+      capturedAttempt = null;
+      set({ session: appliedAttempt.session });
       return appliedAttempt.outcome;
     },
     endSession(endReason) {
+      get().recordAttempt();
       const openSession = get().session;
       if (!openSession) {
         return;

@@ -6,6 +6,7 @@ import {
   getScriptCharacters,
 } from '../../src/domain/characters';
 import { selectNextCharacter } from '../../src/domain/selection';
+import { RECORD_DELAY_MS } from '../../src/store/quizStore';
 import { getTextContent, launchApp, pressElement, pressLabels } from './app';
 import { advanceTime, device } from './device';
 import { readSnapshot } from './progress';
@@ -55,6 +56,7 @@ export function getOptionButton({ correct }) {
 
 export async function selectOption({ correct }) {
   await pressElement(getOptionButton({ correct }));
+  await advanceTime(RECORD_DELAY_MS);
 }
 
 /** Answers one question for each of `results`, and returns the characters that were asked. */
@@ -63,7 +65,7 @@ export async function answerQuestions(results) {
   for (const correct of results) {
     characters.push(getQuizCharacter());
     await selectOption({ correct });
-    await advanceTime(1000);
+    await advanceTime(1000 - RECORD_DELAY_MS);
   }
   return characters;
 }

@@ -40,7 +40,6 @@ export function ReplyComposer() {
   function handleSend() {
     const text = textRef.current;
     fieldRef.current?.clear();
-    fieldRef.current?.focus();
     handleChangeText('');
     observeTypedText(text);
     sendReply(text);

@@ -1,26 +1,21 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AnimatedEntrance } from '../../components/AnimatedEntrance';
-import { Icon } from '../../components/Icon';
 import { KanaText } from '../../components/KanaText';
 import { ScaleOnPress } from '../../components/ScaleOnPress';
 import { Text } from '../../components/Text';
 import { type Character, getRomajiLabel } from '../../domain/characters';
 import type { Question } from '../../domain/question';
-import type { QuizAnswer } from '../../store/quizStore';
+import type { QuizState } from '../../store/quizStore';
 import { useQuizStore } from '../../store/storeHooks';
+import type { ColorRole } from '../../theme/tokens';
+import { ResultIcon } from './ResultIcon';
 
 const APPEARANCES = {
-  unanswered: { className: 'border-surfaceMuted bg-surfaceMuted', color: 'foreground', icon: null },
-  unselected: {
-    className: 'border-surfaceMuted bg-surfaceMuted opacity-45',
-    color: 'foreground',
-    icon: null,
-  },
-  correct: { className: 'border-primary bg-primaryTint', color: 'primaryText', icon: Check },
-  incorrect: { className: 'border-error bg-errorTint', color: 'error', icon: X },
+  unanswered: { className: 'border-surfaceMuted bg-surfaceMuted', color: 'foreground' },
+  unselected: { className: 'border-surfaceMuted bg-surfaceMuted opacity-45', color: 'foreground' },
+  correct: { className: 'border-primary bg-primaryTint', color: 'primaryText' },
+  incorrect: { className: 'border-error bg-errorTint', color: 'error' },
 } as const;
 
 interface OptionProps {
@@ -29,41 +24,51 @@ interface OptionProps {
   isCompact: boolean;
 }
 
-function getOptionState(option: Character, question: Question, answer: QuizAnswer | null) {
+interface OptionLabelProps {
+  option: Character;
+  isKana: boolean;
+  color: ColorRole;
+}
+
+function getOptionState(option: Character, question: Question, { answer, outcome }: QuizState) {
   if (!answer) {
     return 'unanswered';
   }
   if (option === question.character) {
     return 'correct';
   }
-  return option === answer.option ? 'incorrect' : 'unselected';
+  if (option === answer.option) {
+    return 'incorrect';
+  }
+  return outcome ? 'unselected' : 'unanswered';
 }
+
+const OptionLabel = memo(function OptionLabel({ option, isKana, color }: OptionLabelProps) {
+  return isKana ? (
+    <KanaText size={42} color={color}>
+      {option.kana}
+    </KanaText>
+  ) : (
+    <Text variant="headline" font="semibold" color={color}>
+      {getRomajiLabel(option)}
+    </Text>
+  );
+});
 
 /** Subscribes by itself, so that an answer does not render the pressable around it. */
 function OptionContent({ question, option, isCompact }: OptionProps) {
-  const state = useQuizStore(({ answer }) => getOptionState(option, question, answer));
-  const { className, color, icon } = APPEARANCES[state];
+  const state = useQuizStore(quizState => getOptionState(option, question, quizState));
+  const { className, color } = APPEARANCES[state];
 
   return (
     <View
       className={`items-center justify-center rounded-card border-2 ${isCompact ? 'min-h-[68px]' : 'min-h-24'} ${className}`}
     >
-      {question.direction === 'kanaToRomaji' ? (
-        <Text variant="headline" font="semibold" color={color}>
-          {getRomajiLabel(option)}
-        </Text>
-      ) : (
-        <KanaText size={42} color={color}>
-          {option.kana}
-        </KanaText>
-      )}
-      {icon && (
-        <View className="absolute right-2 top-2" testID={`quiz-${state}-icon`}>
-          <AnimatedEntrance effect="zoom">
-            <Icon icon={icon} color={color} strokeWidth={3} />
-          </AnimatedEntrance>
-        </View>
-      )}
+      <OptionLabel option={option} isKana={question.direction === 'romajiToKana'} color={color} />
+      <ResultIcon
+        result={option === question.character ? 'correct' : 'incorrect'}
+        isVisible={state === 'correct' || state === 'incorrect'}
+      />
     </View>
   );
 }

@@ -57,7 +57,7 @@ export function PromptCard({ question }: { question: Question }) {
   const incorrectOption = useQuizStore(({ answer }) =>
     answer?.correct ? undefined : answer?.option,
   );
-  const hasUnlockedDakuten = useQuizStore(({ answer }) => answer?.hasUnlockedDakuten === true);
+  const hasUnlockedDakuten = useQuizStore(({ outcome }) => outcome?.hasUnlockedDakuten === true);
   const sizes = useIsShortScreen() ? SHORT_SCREEN_SIZES : REGULAR_SIZES;
 
   return (

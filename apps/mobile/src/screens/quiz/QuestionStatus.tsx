@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { AnimatedEntrance } from '../../components/AnimatedEntrance';
 import { BestTimeBadge } from '../../components/OutcomeBadges';
 import { RichText } from '../../components/RichText';
@@ -10,25 +8,23 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuizStore } from '../../store/storeHooks';
 import { getAnnouncement } from './quizText';
 
-/** The hint or the record badge. It keeps its height when empty, so that the options never move. */
+/** The hint or the record badge: a hinted answer sets no record. */
 export function QuestionStatus({ question }: { question: Question }) {
-  const answer = useQuizStore(state => state.answer);
+  const newBestMs = useQuizStore(({ outcome }) => outcome?.newBestMs ?? null);
   const isHintVisible = useQuizStore(state => state.isHintVisible);
   const { character } = question;
-  useAnnouncement(getAnnouncement(question, answer, isHintVisible));
+  useAnnouncement(useQuizStore(state => getAnnouncement(question, state)));
 
-  return (
-    <View className="min-h-[60px] items-center justify-center">
-      {isHintVisible && (
-        <AnimatedEntrance effect="rise">
-          <TutorBubble hasAvatar testID="hint">
-            <RichText variant="title" font="regular">
-              {`${character.kana} is **${getRomajiLabel(character)}**`}
-            </RichText>
-          </TutorBubble>
-        </AnimatedEntrance>
-      )}
-      {answer && answer.newBestMs !== null && <BestTimeBadge bestMs={answer.newBestMs} />}
-    </View>
-  );
+  if (isHintVisible) {
+    return (
+      <AnimatedEntrance effect="rise">
+        <TutorBubble hasAvatar testID="hint">
+          <RichText variant="title" font="regular">
+            {`${character.kana} is **${getRomajiLabel(character)}**`}
+          </RichText>
+        </TutorBubble>
+      </AnimatedEntrance>
+    );
+  }
+  return newBestMs !== null && <BestTimeBadge bestMs={newBestMs} />;
 }

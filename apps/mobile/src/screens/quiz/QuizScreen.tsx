@@ -18,7 +18,10 @@ function CurrentQuestion() {
   return (
     <>
       <PromptCard question={question} />
-      <QuestionStatus question={question} />
+      {/* Keeps its height when empty, so that the options never move. */}
+      <View className="min-h-[60px] items-center justify-center">
+        <QuestionStatus question={question} />
+      </View>
       <OptionGrid question={question} />
     </>
   );

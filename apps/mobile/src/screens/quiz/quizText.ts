@@ -2,7 +2,7 @@ import type { QuizDirection } from '../../domain/attempt';
 import { getRomajiLabel } from '../../domain/characters';
 import { formatBestTime, UNLOCK_NOTE } from '../../domain/format';
 import type { Question } from '../../domain/question';
-import type { QuizAnswer } from '../../store/quizStore';
+import type { QuizState } from '../../store/quizStore';
 
 export const INSTRUCTIONS: Record<QuizDirection, string> = {
   kanaToRomaji: 'How is this read?',
@@ -12,16 +12,15 @@ export const INSTRUCTIONS: Record<QuizDirection, string> = {
 /** What a screen reader says for the question's current state. */
 export function getAnnouncement(
   { character, direction }: Question,
-  answer: QuizAnswer | null,
-  isHintVisible: boolean,
+  { answer, outcome, isHintVisible }: QuizState,
 ): string {
   const romajiLabel = getRomajiLabel(character);
   const solution = `${character.kana} is ${romajiLabel}`;
-  if (answer) {
+  if (answer && outcome) {
     return [
       answer.correct ? 'Correct' : `Not quite. ${solution}`,
-      answer.newBestMs !== null && formatBestTime(answer.newBestMs),
-      answer.hasUnlockedDakuten && UNLOCK_NOTE,
+      outcome.newBestMs !== null && formatBestTime(outcome.newBestMs),
+      outcome.hasUnlockedDakuten && UNLOCK_NOTE,
     ]
       .filter(Boolean)
       .join('. ');

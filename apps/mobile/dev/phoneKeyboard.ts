@@ -18,3 +18,16 @@ export function enableRomajiConversion() {
     { capture: true },
   );
 }
+
+/** On a phone, pressing a button leaves the focus in the text field. */
+export function keepFieldFocusOnPress() {
+  document.addEventListener(
+    'mousedown',
+    event => {
+      if (event.target instanceof Element && event.target.closest('button')) {
+        event.preventDefault();
+      }
+    },
+    { capture: true },
+  );
+}
