@@ -19,7 +19,7 @@ it('adds up the sessions in Progress', async () => {
   seedAnswers('ぬぬ', { answeredKana: 'め', mode: 'chat' });
   await launchApp();
   await pressLabels('Progress');
-  expect(screen.getByText('nu and me · 3 times')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Practise nu and me, mixed up 3 times')).toBeOnTheScreen();
 });
 
 it('drops a pair after five correct answers for each character', async () => {

@@ -74,8 +74,8 @@ it('lists recent sessions, newest first', async () => {
   seedAnswers('あ', { mode: 'chat', correct: false });
   await openProgress();
   expect(screen.getAllByLabelText(/Answers/).map(row => row.props['aria-label'])).toEqual([
-    'Chat: Answers 1, Accuracy 0%, Typical time –',
-    'Quiz: Answers 2, Accuracy 100%, Typical time 1.5 s',
+    'Chat: Answers 1, Accuracy 0%, Speed –',
+    'Quiz: Answers 2, Accuracy 100%, Speed 1.5 s',
   ]);
 });
 

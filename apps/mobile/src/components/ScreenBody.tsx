@@ -1,5 +1,7 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+import type { PropsWithChildren, RefObject } from 'react';
+import { ScrollView, type View } from 'react-native';
+
+import { useScrollToFocusedField } from '../hooks/useScrollToFocusedField';
 
 const BOTTOM_PADDING = 12;
 
@@ -15,8 +17,11 @@ export function ScreenBody({
   bottomInset = 0,
   children,
 }: PropsWithChildren<ScreenBodyProps>) {
+  const { scrollViewRef, contentRef } = useScrollToFocusedField();
   return (
     <ScrollView
+      ref={scrollViewRef}
+      innerViewRef={contentRef as RefObject<View>}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={`grow ${className}`}

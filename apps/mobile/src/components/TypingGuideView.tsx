@@ -16,13 +16,15 @@ function RomajiKeys({ romajiKeys }: { romajiKeys: string }) {
       className="flex-row flex-wrap items-center gap-1"
     >
       <Text variant="detail">or type</Text>
-      {letters.map((letter, index) => (
-        <View key={index} className="min-w-6 rounded-key border border-divider bg-surface py-0.5">
-          <Text variant="detail" font="semibold" className="text-center">
-            {letter}
-          </Text>
-        </View>
-      ))}
+      <View className="flex-row gap-1">
+        {letters.map((letter, index) => (
+          <View key={index} className="min-w-6 rounded-key border border-divider bg-surface py-0.5">
+            <Text variant="detail" font="semibold" className="text-center">
+              {letter}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

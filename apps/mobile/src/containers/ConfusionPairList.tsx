@@ -31,7 +31,12 @@ function ConfusionPairItem({ pair: { characterIds, count } }: { pair: ConfusionP
         </View>
       ))}
       <View className="ml-2 flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="detail" color="muted">{`${readings} · ${frequency}`}</Text>
+        <View className="shrink">
+          <Text variant="detail">{readings}</Text>
+          <Text variant="caption" color="muted">
+            {frequency}
+          </Text>
+        </View>
         <Text font="semibold" color="primaryText">
           Practise
         </Text>

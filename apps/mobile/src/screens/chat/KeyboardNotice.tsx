@@ -15,7 +15,7 @@ function FullMessage() {
       <Text variant="detail">
         Tap the globe key, or add one in your phone’s settings.{' '}
         <Text variant="detail" font="semibold" className="underline">
-          Show me how
+          Show&nbsp;me&nbsp;how
         </Text>
       </Text>
     </View>

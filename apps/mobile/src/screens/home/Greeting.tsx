@@ -32,7 +32,7 @@ export function Greeting({ progress }: { progress: ScriptProgress }) {
         </Text>
         {suffix}
       </Text>
-      <MascotAvatar size={useIsShortScreen() ? 56 : 72} />
+      <MascotAvatar size={useIsShortScreen() ? 50 : 72} />
     </View>
   );
 }

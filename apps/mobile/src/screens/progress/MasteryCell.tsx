@@ -73,14 +73,15 @@ const CellContent = memo(function CellContent({
         <KanaText size={26} color={color}>
           {character.kana}
         </KanaText>
-        <Text variant="footnote" color={color} className="text-center">
-          {getRomajiLabel(character)}
-        </Text>
-        {appearance === 'selected' && (
-          <View className="absolute right-1 top-1">
+        <View className="flex-row items-center gap-0.5">
+          {/* Beside the kana, a tick would read as a dakuten. */}
+          {appearance === 'selected' && (
             <Icon icon={Check} color={color} size={12} strokeWidth={3.5} />
-          </View>
-        )}
+          )}
+          <Text variant="footnote" color={color} className="shrink text-center">
+            {getRomajiLabel(character)}
+          </Text>
+        </View>
       </View>
     </>
   );

@@ -18,7 +18,7 @@ function SelectionInstruction() {
   return (
     <View className="gap-1">
       <Text variant="headline">Choose what to practise</Text>
-      <Text color="muted">Tap characters, or a circle for a whole row.</Text>
+      <Text color="muted">Tap characters, or a circle for a row.</Text>
     </View>
   );
 }

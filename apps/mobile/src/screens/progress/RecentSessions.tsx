@@ -15,7 +15,7 @@ export function RecentSessions({ progress }: { progress: ScriptProgress }) {
   }
   return (
     <Section title="Recent sessions">
-      <Table columnTitles={['Answers', 'Accuracy', 'Typical time']} rows={rows} />
+      <Table columnTitles={['Answers', 'Accuracy', 'Speed']} rows={rows} />
     </Section>
   );
 }

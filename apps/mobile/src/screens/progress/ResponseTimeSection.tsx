@@ -45,7 +45,7 @@ export function ResponseTimeSection({ progress }: { progress: ScriptProgress }) 
             )}
           </View>
         </View>
-        <View className="min-w-32">
+        <View className="min-w-[120px]">
           <SegmentedControl
             aria-label="Mode"
             segments={MODE_SEGMENTS}

@@ -11,7 +11,7 @@ import { shadows } from '../../theme/tokens';
 import { INSTRUCTIONS } from './quizText';
 
 const REGULAR_SIZES = { kana: 170, romaji: 88, comparedKana: 100 };
-const SHORT_SCREEN_SIZES = { kana: 104, romaji: 64, comparedKana: 66 };
+const SHORT_SCREEN_SIZES = { kana: 98, romaji: 64, comparedKana: 64 };
 
 interface ComparedCharacterProps {
   character: Character;

@@ -40,7 +40,7 @@ export function ResetSheet({ navigation }: ScreenProps<'Reset'>) {
           stay. It can’t be undone.
         </Text>
       </ScreenBody>
-      <View className="gap-1.5 px-5">
+      <View className="gap-1.5 px-5 pt-2">
         <Text variant="caption" color="muted">
           {FIELD_LABEL}
         </Text>
