@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 
 import { runMigrations } from '../src/migrations';
-import { setUpDatabase, setUpInstance, setUpMailbox, waitUntil } from './harness';
+import { setUpDatabase, setUpInstance, setUpMailbox, waitUntil } from './support/harness';
 import { createEnvironment } from './support/testServer';
 
 const SCHEMA_QUERY = `

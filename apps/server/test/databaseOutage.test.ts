@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { runMaintenanceQuery } from '../dev/database';
-import { setUpEnvironment, setUpServer, setUpServerProcess, waitUntil } from './harness';
-import { postFeedback, readResponse } from './requests';
+import { setUpEnvironment, setUpServer, setUpServerProcess, waitUntil } from './support/harness';
+import { postFeedback, readResponse } from './support/requests';
 
 async function startOutage(database) {
   await runMaintenanceQuery(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);

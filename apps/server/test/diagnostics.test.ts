@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { setUpEnvironment, setUpInstance, setUpServer, waitUntil } from './harness';
-import { errorEvent, postDiagnostics, readResponse, sessionEvent, unlockEvent } from './requests';
+import { setUpEnvironment, setUpInstance, setUpServer, waitUntil } from './support/harness';
+import {
+  errorEvent,
+  postDiagnostics,
+  readResponse,
+  sessionEvent,
+  unlockEvent,
+} from './support/requests';
 
 describe('POST /diagnostics', () => {
   it('responds with 204 once every field of the batch is stored', async () => {

@@ -7,8 +7,8 @@ import {
   setUpServer,
   setUpServerProcess,
   waitUntil,
-} from './harness';
-import { postFeedback } from './requests';
+} from './support/harness';
+import { postFeedback } from './support/requests';
 import { spawnEntryPoint } from './support/serverProcess';
 
 function runEntryPoint(entryPoint, environment) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { setUpServer } from './harness';
-import { postBody, postDiagnostics, postFeedback, readResponse } from './requests';
+import { setUpServer } from './support/harness';
+import { postBody, postDiagnostics, postFeedback, readResponse } from './support/requests';
 
 describe('error responses', () => {
   it.each([

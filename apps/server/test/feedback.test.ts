@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { setUpServer } from './harness';
-import { postFeedback, readResponse } from './requests';
+import { setUpServer } from './support/harness';
+import { postFeedback, readResponse } from './support/requests';
 
 describe('POST /feedback', () => {
   it('responds with 204 once the row is committed', async () => {

@@ -9,7 +9,7 @@ import {
 } from '@pochikana/contract';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { setUpServer } from './harness';
+import { setUpServer } from './support/harness';
 import {
   createFeedback,
   errorEvent,
@@ -19,7 +19,7 @@ import {
   startPost,
   stringifyWithEscapes,
   unlockEvent,
-} from './requests';
+} from './support/requests';
 
 const longestAppVersion = '1'.repeat(32);
 const largestFeedback = createFeedback({

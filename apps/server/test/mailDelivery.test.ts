@@ -3,8 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { withConnection } from '../src/database';
-import { setUpEnvironment, setUpInstance, setUpMailbox, setUpServer, waitUntil } from './harness';
-import { postFeedback } from './requests';
+import {
+  setUpEnvironment,
+  setUpInstance,
+  setUpMailbox,
+  setUpServer,
+  waitUntil,
+} from './support/harness';
+import { postFeedback } from './support/requests';
 
 async function waitUntilAllMailed(database) {
   await waitUntil(async () =>

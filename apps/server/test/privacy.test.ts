@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { setUpServer, waitUntil } from './harness';
-import { postDiagnostics, postFeedback, unlockEvent } from './requests';
+import { setUpServer, waitUntil } from './support/harness';
+import { postDiagnostics, postFeedback, unlockEvent } from './support/requests';
 
 const CLIENT_ADDRESS = '192.0.2.77';
 const PRIVATE_TEXT = 'private-text';

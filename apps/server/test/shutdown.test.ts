@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { setUpEnvironment, setUpServer, setUpServerProcess, waitUntil } from './harness';
-import { createFeedback, postFeedback, startPost } from './requests';
+import { setUpEnvironment, setUpServer, setUpServerProcess, waitUntil } from './support/harness';
+import { createFeedback, postFeedback, startPost } from './support/requests';
 
 async function waitUntilClosing(server) {
   const isHealthy = () =>

@@ -50,5 +50,5 @@ export async function startTestServer({ port = 0 } = {}) {
     await releaseResources();
   }
 
-  return { url: instance.url, logLines: instance.logLines, database, mailbox, stop };
+  return { database, mailbox, stop };
 }

@@ -1,9 +1,9 @@
 import { onTestFinished, vi } from 'vitest';
 
-import { startMailbox } from './support/mailbox';
-import { startServerProcess } from './support/serverProcess';
-import { createTestDatabase } from './support/testDatabase';
-import { createEnvironment, startInstance } from './support/testServer';
+import { startMailbox } from './mailbox';
+import { startServerProcess } from './serverProcess';
+import { createTestDatabase } from './testDatabase';
+import { createEnvironment, startInstance } from './testServer';
 
 /** Retries `assertion` until it passes. */
 export function waitUntil(assertion) {
