@@ -43,6 +43,16 @@ const boundaries = [
     to: { path: `${SOURCE}/(store|screens)/`, reachable: true },
   },
   {
+    name: 'only-navigation-and-app-import-screens',
+    from: { path: `${SOURCE}/`, pathNot: `${SOURCE}/(screens/|navigation/|App\\.tsx$)` },
+    to: { path: `${SOURCE}/screens/` },
+  },
+  {
+    name: 'source-imports-no-dev-dependency',
+    from: { path: '^(apps|packages)/[^/]+/src/', pathNot: TEST_FILE },
+    to: { dependencyTypes: ['npm-dev'] },
+  },
+  {
     name: 'screen-imports-no-other-screen',
     from: { path: `${SOURCE}/screens/([^/]+)/` },
     to: { path: `${SOURCE}/screens/`, pathNot: `${SOURCE}/screens/$1/` },

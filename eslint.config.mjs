@@ -17,6 +17,11 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { property: 'toSorted', message: HERMES_MESSAGE },
   { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
   { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+  ...['Segmenter', 'PluralRules', 'ListFormat'].map(property => ({
+    object: 'Intl',
+    property,
+    message: HERMES_MESSAGE,
+  })),
   { object: 'AbortSignal', message: HERMES_MESSAGE },
 ];
 const IMPURE_PROPERTIES = [
@@ -87,6 +92,10 @@ export default defineConfig(
         })),
       ],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value="web"]', message: 'Browser code belongs in dev/.' },
+      ],
     },
   },
   {
@@ -95,15 +104,26 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES, ...IMPURE_PROPERTIES],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Take the time as a parameter.',
+        },
+      ],
     },
   },
   {
     name: 'screens use the component kit',
-    files: ['apps/mobile/src/screens/**/*.tsx'],
+    files: ['apps/mobile/src/{screens,containers}/**/*.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react-native', importNames: ['Text'], message: 'Use components/Text.' },
+        {
+          name: 'react-native',
+          importNames: ['Text', 'TextInput'],
+          message: 'Use Text or TextField from components/.',
+        },
       ],
     },
   },
