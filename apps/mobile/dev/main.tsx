@@ -6,7 +6,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { consumeOption, readOption } from './options';
-import { enableRomajiConversion, keepFieldFocusOnPress } from './phoneKeyboard';
+import { enableRomajiConversion, keepReplyFieldFocused } from './phoneKeyboard';
 import { PreviewControls } from './PreviewControls';
 import { seedProfile } from './samples/profiles';
 
@@ -16,7 +16,7 @@ const profileName = consumeOption('profile');
 if (profileName !== 'stored') {
   seedProfile(dependencies.progressStorage, profileName);
 }
-keepFieldFocusOnPress();
+keepReplyFieldFocused();
 if (readOption('keyboard') === 'ja') {
   enableRomajiConversion();
 }

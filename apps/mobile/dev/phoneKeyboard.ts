@@ -1,17 +1,17 @@
 import { toKana } from 'wanakana';
 
-/** Stands in for a Japanese keyboard: romaji in the reply field becomes kana, capitals katakana. */
+function isReplyField(target: EventTarget | null): target is HTMLInputElement {
+  return target instanceof HTMLInputElement && target.dataset.testid === 'chat-input';
+}
+
+/** Fakes a Japanese keyboard: romaji in the reply field becomes kana, and capitals katakana. */
 export function enableRomajiConversion() {
   document.addEventListener(
     'input',
     event => {
-      const { target: field, isComposing } = event as InputEvent;
-      if (
-        field instanceof HTMLInputElement &&
-        field.dataset.testid === 'chat-input' &&
-        !isComposing
-      ) {
-        field.setRangeText(toKana(field.value, { IMEMode: true }), 0, field.value.length, 'end');
+      const { target, isComposing } = event as InputEvent;
+      if (isReplyField(target) && !isComposing) {
+        target.setRangeText(toKana(target.value, { IMEMode: true }), 0, target.value.length, 'end');
       }
     },
     // Capturing converts the text before React reads it.
@@ -19,15 +19,17 @@ export function enableRomajiConversion() {
   );
 }
 
-/** On a phone, pressing a button leaves the focus in the text field. */
-export function keepFieldFocusOnPress() {
-  document.addEventListener(
-    'mousedown',
-    event => {
-      if (event.target instanceof Element && event.target.closest('button')) {
-        event.preventDefault();
-      }
-    },
-    { capture: true },
-  );
+/** On a phone, neither a button press nor the return key takes the focus from the reply field. */
+export function keepReplyFieldFocused() {
+  document.addEventListener('mousedown', event => {
+    if (isReplyField(document.activeElement) && !isReplyField(event.target)) {
+      event.preventDefault();
+    }
+  });
+  document.addEventListener('focusin', ({ target }) => {
+    // react-native-web ignores submitBehavior, and calls blur after every submit.
+    if (isReplyField(target)) {
+      target.blur = () => undefined;
+    }
+  });
 }

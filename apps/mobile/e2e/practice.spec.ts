@@ -27,7 +27,7 @@ test('a katakana chat keeps the field focused from reply to reply', async ({ pag
   }
 });
 
-test('the open prompt stays in view after many wrong replies', async ({ page }) => {
+test('the open prompt stays in view after many incorrect replies', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 300 });
   await page.goto('/?api=accept');
   await page.getByTestId('start-chat').click();
@@ -36,6 +36,21 @@ test('the open prompt stays in view after many wrong replies', async ({ page }) 
   }
 
   await expect(page.getByTestId('chat-prompt')).toBeInViewport({ ratio: 1 });
+});
+
+test('the thread returns to the newest prompt after scrolling up', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+  await page.goto('/?api=accept');
+  await page.getByTestId('start-chat').click();
+  for (let index = 0; index < 4; index += 1) {
+    await sendReply(page, await getPromptKeys(page));
+  }
+  await page.getByText('Text it back').scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('chat-prompt')).not.toBeInViewport();
+
+  await sendReply(page, await getPromptKeys(page));
+
+  await expect(page.getByTestId('chat-prompt')).toBeInViewport();
 });
 
 test('an unlock survives a restart in mid-session', async ({ page }) => {

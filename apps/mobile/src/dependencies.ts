@@ -1,7 +1,7 @@
 import type { DiagnosticsRequest, FeedbackRequest, OsName } from '@pochikana/contract';
 import type { ComponentType } from 'react';
 
-import type { TipProductId } from './domain/tips';
+import type { TipProductId } from './domain/tipProducts';
 
 export type Unsubscribe = () => void;
 
@@ -14,7 +14,7 @@ export interface KeyValueStorage {
 }
 
 export interface Haptics {
-  playFeedback(type: 'success' | 'error'): void;
+  playHaptic(type: 'success' | 'error'): void;
 }
 
 export interface NetworkMonitor {

@@ -20,7 +20,7 @@ import {
 import { readAttempts, readStat, seedAnswers } from './support/progress';
 import { seedSettings } from './support/settings';
 
-describe('1. first launch', () => {
+describe('first launch', () => {
   beforeEach(async () => {
     await launchApp();
     await pressLabels('Progress');
@@ -39,7 +39,7 @@ describe('1. first launch', () => {
   });
 });
 
-describe('2. quiz options', () => {
+describe('quiz options', () => {
   it('offers four distinct options, the correct one among them, in 20 questions', async () => {
     await launchQuiz();
     for (let index = 0; index < 20; index += 1) {
@@ -58,7 +58,7 @@ describe('2. quiz options', () => {
   });
 });
 
-describe('3. similar distractors', () => {
+describe('similar distractors', () => {
   it('offers the reading of め for ぬ', async () => {
     seedSettings({ direction: 'kanaToRomaji' });
     await launchQuiz('ぬ');
@@ -67,7 +67,7 @@ describe('3. similar distractors', () => {
   });
 });
 
-describe('4. chat correct answer', () => {
+describe('chat correct answer', () => {
   beforeEach(async () => {
     await launchChat('か');
     await sendReply('か');
@@ -86,11 +86,16 @@ describe('4. chat correct answer', () => {
   });
 });
 
-describe('5. wrong script', () => {
-  it('marks カ for "ka" as wrong and names its script', async () => {
+describe('other script', () => {
+  it('marks カ for "ka" as incorrect', async () => {
     await launchChat('か');
     await sendReply('カ');
     expect(screen.getByTestId('chat-reply-incorrect')).toHaveTextContent('カ');
+  });
+
+  it('names the script of the reply', async () => {
+    await launchChat('か');
+    await sendReply('カ');
     expect(screen.getByText("That's katakana")).toBeOnTheScreen();
   });
 
@@ -102,7 +107,7 @@ describe('5. wrong script', () => {
   });
 });
 
-describe('6. hint', () => {
+describe('hint', () => {
   beforeEach(async () => {
     // Slower than the hinted answer, so that only hintShown can keep it.
     seedAnswers('か', { mode: 'chat', responseMs: 9000 });
@@ -130,7 +135,7 @@ describe('6. hint', () => {
 });
 
 describe.each(MODE_CASES)(
-  '7. record in the $mode',
+  'best time in the $mode',
   ({ mode, launchSession, giveCorrectAnswer }) => {
     beforeEach(async () => {
       seedAnswers('か', { mode, responseMs: 2000 });
@@ -149,7 +154,7 @@ describe.each(MODE_CASES)(
   },
 );
 
-describe('8. unlock', () => {
+describe('unlock', () => {
   beforeEach(async () => {
     seedProfile(device.progressStorage, 'almost-unlocked');
     await launchQuiz();
@@ -170,8 +175,8 @@ describe('8. unlock', () => {
   });
 });
 
-describe('9. stats bar', () => {
-  it('shows streak 0 and accuracy 75% after 3 correct answers and 1 wrong', async () => {
+describe('stats bar', () => {
+  it('shows streak 0 and accuracy 75% after 3 correct answers and 1 incorrect', async () => {
     await launchQuiz();
     await answerQuestions([true, true, true, false]);
     expect(screen.getByTestId('stats-streak')).toHaveTextContent('0');
@@ -179,7 +184,7 @@ describe('9. stats bar', () => {
   });
 });
 
-describe('10. offline feedback', () => {
+describe('offline feedback', () => {
   beforeEach(async () => {
     await setOnline(false);
     await openFeedback();
@@ -201,7 +206,7 @@ describe('10. offline feedback', () => {
   });
 });
 
-describe('11. tip cancelled', () => {
+describe('tip cancelled', () => {
   beforeEach(async () => {
     device.tipStore.behavior = 'cancel';
     await launchApp();
@@ -221,7 +226,7 @@ describe('11. tip cancelled', () => {
   });
 });
 
-describe('12. reset', () => {
+describe('reset', () => {
   beforeEach(async () => {
     seedProfile(device.progressStorage, 'unlocked');
     seedSettings({ direction: 'romajiToKana', haptics: false });

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { resetListenerState } from 'react-native-iap';
 
-import { TIP_PRODUCT_IDS } from '../src/domain/tips';
+import { TIP_PRODUCT_IDS } from '../src/domain/tipProducts';
 import { createTipStore } from '../src/native/tipStore';
 import { getStoredTipPurchases } from '../src/storage/settingsFormat';
 import { iapHybridObject, nativeBilling } from './nativeFakes/billing';

@@ -43,7 +43,7 @@ it('shows the printed form in the interface font', async () => {
   expect(screen.getByTestId('printed-kana')).toHaveStyle({ fontFamily: 'Pretendard-Regular' });
 });
 
-it('shows how to tell the character from a classic lookalike', async () => {
+it('shows how to tell the character from a classic similar character', async () => {
   await openCharacter('ぬ');
   expect(screen.getByText(/^ぬ ends in a small loop/)).toBeOnTheScreen();
 });

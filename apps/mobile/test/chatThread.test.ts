@@ -43,7 +43,7 @@ it.each([
 });
 
 describe('the hint', () => {
-  it('notes the lookalikes', async () => {
+  it('notes the similar characters', async () => {
     await launchChat('ぬ');
     await advanceTime(8000);
     expect(screen.getByTestId('hint')).toHaveTextContent(/Don’t mix it up withめme/);

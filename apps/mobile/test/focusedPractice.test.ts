@@ -17,14 +17,18 @@ const getFocusHeader = () => screen.queryByText(/^Practising/);
 describe('entry points', () => {
   it.each([
     ['Home’s suggestion', ['Start with あいうえお'], 'あいうえお'],
-    ['a character’s lookalikes', ['Progress', /^ぬ,/, 'Practise with its lookalikes'], 'ぬめねの'],
+    [
+      'a character’s similar characters',
+      ['Progress', /^ぬ,/, 'Practise with its lookalikes'],
+      'ぬめねの',
+    ],
     [
       'a selected row and cell',
       ['Progress', 'Select', 'Row やゆよ', /^あ,/, 'Practise 4 characters'],
       'あやゆよ',
     ],
     [
-      'one selected cell, padded with lookalikes',
+      'one selected cell, padded with similar characters',
       ['Progress', 'Select', /^ぬ,/, 'Practise 1 character'],
       'ぬめねの',
     ],
@@ -45,6 +49,21 @@ describe('entry points', () => {
     await launchApp();
     await pressLabels('Start with あいうえお');
     expect(screen.getByLabelText('Listen to え, e')).toHaveTextContent('えe');
+  });
+
+  it.each([
+    ['お', 'Tell them apart'],
+    ['く', 'Have a look first'],
+  ])('titles the sheet for あ and %s "%s"', async (kana, expectedTitle) => {
+    await launchApp();
+    await pressLabels(
+      'Progress',
+      'Select',
+      /^あ,/,
+      new RegExp(`^${kana},`),
+      'Practise 2 characters',
+    );
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   it.each([/^が,/, 'Practise'])('disables %s when a selection starts', async label => {
@@ -88,10 +107,15 @@ describe('a focus on あいうえお', () => {
     }
   });
 
+  it('is named in the chat thread, since the compact header has no subtitle', async () => {
+    await launchFocus('Chat');
+    expect(screen.getByText('We’ll stick to あいうえお.')).toBeOnTheScreen();
+  });
+
   it('offers a confused character from outside the focus', async () => {
     seedAnswers('ふ', { answeredKana: 'い' });
     await launchFocus('Quiz');
-    while (getQuizCharacter().kana !== 'い') {
+    for (let index = 0; index < 50 && getQuizCharacter().kana !== 'い'; index += 1) {
       await answerCorrectly(1);
     }
     expect(joinKana(getQuizOptions())).toContain('ふ');

@@ -36,7 +36,7 @@ it('shows the current value of each unlock condition', async () => {
   seedAnswers('う', { correct: false });
   await launchApp();
   expect(screen.getByLabelText('Give 150 answers: 4 of 150')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Get 85% of your last 50 right: 75%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Get 85% of your last 50 right: 75% so far')).toBeOnTheScreen();
   expect(screen.getByLabelText('Get every character right twice: 1 of 46')).toBeOnTheScreen();
 });
 

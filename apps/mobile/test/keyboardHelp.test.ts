@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 
 import { launchApp, pressLabels } from './support/app';
 
@@ -24,7 +24,7 @@ it('opens the device settings', async () => {
   expect(openKeyboardSettings).toHaveBeenCalledTimes(1);
 });
 
-it('says so when the device settings cannot be opened', async () => {
+it('shows a snackbar when openKeyboardSettings rejects', async () => {
   await openHelp({ openKeyboardSettings: () => Promise.reject(new Error('No activity')) });
   await pressLabels('Open Settings');
   expect(screen.getByText(/Open your Settings app instead/)).toBeOnTheScreen();
@@ -38,4 +38,19 @@ it.each([
   await openHelp();
   fireEvent.changeText(screen.getByLabelText('Try typing き'), text);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('scrolls to just above the focused field once the keyboard is shown', async () => {
+  await openHelp();
+  // Jest's ScrollView and TextInput have no native views to measure.
+  screen.UNSAFE_getAllByType(ScrollView).at(-1).props.innerViewRef.current = {};
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue({ measureLayout: (_content, onMeasure) => onMeasure(0, 600) });
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
+  );
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 560 });
 });

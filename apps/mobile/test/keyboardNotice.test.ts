@@ -90,6 +90,21 @@ describe('the hint’s kana', () => {
     expect(readAttempts()).toMatchObject([{ correct: true, hintShown: true }]);
   });
 
+  it('discards the text that was typed for its prompt', async () => {
+    await launchWithKeyboard('en-GB');
+    fireEvent.changeText(screen.getByTestId('chat-input'), 'xx');
+    await advanceTime(8000);
+    await pressLabels('Send か', 'Send');
+    expect(readAttempts()).toHaveLength(1);
+  });
+
+  it('can still be sent after pasted kana while the tag is English', async () => {
+    await launchWithKeyboard('en-GB');
+    await sendReply('き');
+    await advanceTime(8000);
+    expect(screen.getByLabelText('Send か')).toBeOnTheScreen();
+  });
+
   it('does not count as typed kana', async () => {
     await launchWithKeyboard('en-GB');
     await advanceTime(8000);

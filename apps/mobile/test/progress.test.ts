@@ -40,7 +40,7 @@ it('has no locked cell after the unlock', async () => {
 });
 
 describe('the typical answer time', () => {
-  it('invites a first session', async () => {
+  it('shows the empty state without sessions', async () => {
     await openProgress();
     expect(screen.getByText('Finish a quiz to see how fast you answer.')).toBeOnTheScreen();
   });

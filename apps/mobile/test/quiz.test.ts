@@ -1,8 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { seedProfile } from '../dev/samples/profiles';
 import { getLastAnnouncement, pressLabels } from './support/app';
-import { advanceTime, device, emitAppStateEvent } from './support/device';
+import { advanceTime, device, emitAppStateEvent, runInBackground } from './support/device';
 import { getQuizCharacter, getQuizOptions, launchQuiz, selectOption } from './support/practice';
 import { readAttempts, readStat, seedAnswers } from './support/progress';
 import { seedSettings } from './support/settings';
@@ -74,7 +74,9 @@ describe('asking ぬ', () => {
   });
 
   it('records one attempt for a double tap', async () => {
-    await pressLabels('nu', 'nu');
+    await pressLabels('nu');
+    await advanceTime(120);
+    await pressLabels('nu');
     await advanceTime(1000);
     expect(readAttempts()).toHaveLength(1);
   });
@@ -87,6 +89,22 @@ describe('asking ぬ', () => {
     expect(readAttempts()).toMatchObject([{ correct: false }]);
   });
 
+  it('ignores a press that starts during the pause and ends after it', async () => {
+    await selectOption({ correct: true });
+    const [button] = screen.getAllByTestId('quiz-option');
+    fireEvent(button, 'pressIn');
+    await advanceTime(1000);
+    fireEvent.press(button);
+    await advanceTime(1000);
+    expect(readAttempts()).toHaveLength(1);
+  });
+
+  it('ignores a tap during the screen transition', async () => {
+    fireEvent(screen.getByTestId('quiz-card'), 'willAppear');
+    await selectOption({ correct: true });
+    expect(readAttempts()).toEqual([]);
+  });
+
   it('shows the next question after 1 s', async () => {
     await pressLabels('nu');
     await advanceTime(999);
@@ -95,16 +113,25 @@ describe('asking ぬ', () => {
     expect(getQuizCharacter().kana).not.toBe('ぬ');
   });
 
-  it('sets the baseline bestMs without a badge', async () => {
+  it('sets the baseline bestMs', async () => {
     await advanceTime(700);
     await selectOption({ correct: true });
     expect(readStat('ぬ', 'quiz').bestMs).toBe(700);
+  });
+
+  it('shows no badge for the baseline', async () => {
+    await advanceTime(700);
+    await selectOption({ correct: true });
     expect(screen.queryByTestId('best-time-badge')).toBeNull();
   });
 
-  it('names the answer in a hint at 8 s, and keeps all four options', async () => {
+  it('names the answer in a hint at 8 s', async () => {
     await advanceTime(8000);
     expect(screen.getByTestId('hint')).toHaveTextContent('ぬ is nu');
+  });
+
+  it('keeps all four options with the hint', async () => {
+    await advanceTime(8000);
     expect(getQuizOptions()).toHaveLength(4);
   });
 
@@ -143,10 +170,25 @@ it('raises the progress at a character’s third correct answer', async () => {
   expect(screen.getByTestId('stats-progress')).toHaveTextContent('1/46');
 });
 
-it('grows the deck at once on an unlock, with a note', async () => {
+it('grows the deck at once on an unlock', async () => {
   seedProfile(device.progressStorage, 'almost-unlocked');
   await launchQuiz();
   await selectOption({ correct: true });
   expect(screen.getByTestId('stats-progress')).toHaveTextContent('46/71');
+});
+
+it('shows a note on an unlock', async () => {
+  seedProfile(device.progressStorage, 'almost-unlocked');
+  await launchQuiz();
+  await selectOption({ correct: true });
   expect(screen.getByText('Voiced characters unlocked')).toBeOnTheScreen();
+});
+
+it('shows the best-time badge when a backgrounding records the attempt early', async () => {
+  seedAnswers('ぬ');
+  seedSettings({ direction: 'kanaToRomaji' });
+  await launchQuiz('ぬ');
+  await pressLabels('nu');
+  await runInBackground(100);
+  expect(screen.getByTestId('best-time-badge')).toBeOnTheScreen();
 });

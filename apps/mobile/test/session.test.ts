@@ -59,7 +59,7 @@ describe.each(MODE_CASES)('a $mode', ({ mode, launchSession, giveCorrectAnswer }
       await relaunchApp();
     });
 
-    it('gives way to Home', () => {
+    it('opens Home with the attempt counted', () => {
       expect(screen.getByLabelText('Give 150 answers: 1 of 150')).toBeOnTheScreen();
     });
 

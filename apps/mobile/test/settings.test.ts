@@ -50,7 +50,7 @@ it.each(['8 s', 'Pochikana 2.3.4'])('shows "%s" for information', text => {
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
-it('leads to the privacy facts', async () => {
+it('opens the Privacy screen', async () => {
   await pressLabels('What we collect');
   expect(screen.getByText(/We delete it after 90 days/)).toBeOnTheScreen();
 });

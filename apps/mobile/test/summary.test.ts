@@ -21,13 +21,13 @@ it('shows the answers, the accuracy and the best streak', async () => {
   expect(screen.getByLabelText('Best streak: 2')).toBeOnTheScreen();
 });
 
-it('lists new records, but not baselines', async () => {
+it('lists new best times, but not baselines', async () => {
   seedAnswers('ぬ');
   await launchQuiz('ぬ');
   await advanceTime(900);
   await answerCorrectly(2);
   await pressLabels('Finish');
-  expect(screen.getByTestId('summary-record')).toHaveTextContent('ぬ0.9 s');
+  expect(screen.getByTestId('summary-best-time')).toHaveTextContent('ぬ0.9 s');
 });
 
 it('has a state of its own for a session without answers', async () => {
@@ -37,13 +37,21 @@ it('has a state of its own for a session without answers', async () => {
   expect(screen.queryByText('Accuracy')).toBeNull();
 });
 
-it('starts a fresh session of the same mode with "Go again"', async () => {
-  await launchChat('か');
-  await sendReply('か');
-  await pressLabels('Finish', 'Go again');
-  expect(screen.getByTestId('chat-prompt')).toBeOnTheScreen();
-  expect(screen.getByTestId('stats-accuracy')).toHaveTextContent('–');
-  expect(screen.queryByTestId('chat-reply-correct')).toBeNull();
+describe('"Go again" after a chat', () => {
+  beforeEach(async () => {
+    await launchChat('か');
+    await sendReply('か');
+    await pressLabels('Finish', 'Go again');
+  });
+
+  it('opens a chat with a new thread', () => {
+    expect(screen.getByTestId('chat-prompt')).toBeOnTheScreen();
+    expect(screen.queryByTestId('chat-reply-correct')).toBeNull();
+  });
+
+  it('resets the stats bar', () => {
+    expect(screen.getByTestId('stats-accuracy')).toHaveTextContent('–');
+  });
 });
 
 it('leads to a Home that includes the session', async () => {
@@ -66,7 +74,7 @@ describe('after an unlock', () => {
     expect(screen.getAllByText(/^[が-ぽ]$/)).toHaveLength(25);
   });
 
-  it('does not celebrate it again in the next session', async () => {
+  it('omits the unlock from the next summary', async () => {
     await pressLabels('Go again');
     await answerCorrectly(1);
     await pressLabels('Finish');

@@ -83,9 +83,13 @@ describe('a successful purchase', () => {
 it.each([
   ['failure', 'Your payment method was declined.'],
   ['pending', 'Your tip awaits approval'],
-])('explains a %s result and records nothing', async (behavior, expectedText) => {
+])('explains a %s result', async (behavior, expectedText) => {
   await buyTip(behavior);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each(['failure', 'pending'])('records nothing for a %s result', async behavior => {
+  await buyTip(behavior);
   expect(readTipPurchases()).toEqual([]);
 });
 

@@ -11,7 +11,7 @@ import { createFakeTipStore } from './tipStore';
 
 function createFakeHaptics() {
   const playedTypes: string[] = [];
-  return { playedTypes, playFeedback: (type: string) => playedTypes.push(type) };
+  return { playedTypes, playHaptic: (type: string) => playedTypes.push(type) };
 }
 
 function createFakeKeyboardLanguageReader() {

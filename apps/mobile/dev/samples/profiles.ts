@@ -10,7 +10,7 @@ const BASE_CHARACTERS = getGroupCharacters('hiragana', 'base');
 const DAKUTEN_CHARACTERS = getGroupCharacters('hiragana', 'dakuten');
 
 /** Correct answers that cycle through `characters`. */
-export function createCorrectAnswers(characters: Character[], answerCount: number) {
+function createCorrectAnswers(characters: Character[], answerCount: number) {
   return Array.from({ length: Math.ceil(answerCount / characters.length) }, () => characters)
     .flat()
     .slice(0, answerCount)
@@ -22,7 +22,7 @@ function seedLearner(storage: KeyValueStorage) {
   const seenCharacters = BASE_CHARACTERS.filter(({ kana }) => !'へむゆ'.includes(kana));
   for (let index = 0; index < 12; index += 1) {
     const characters = shuffleItems(seenCharacters, getRandomNumber).slice(0, 18 + (index % 5) * 3);
-    const skill = { accuracy: 0.68 + index * 0.02, typicalResponseMs: 3400 - index * 170 };
+    const skill = { accuracy: 0.68 + index * 0.02, medianResponseMs: 3400 - index * 170 };
     const mode = index % 4 === 1 ? 'chat' : 'quiz';
     seedSession(storage, simulateAnswers(characters, skill, getRandomNumber), mode);
   }

@@ -4,18 +4,18 @@ import type { SampleAnswer } from './seedSession';
 
 interface Skill {
   accuracy: number;
-  typicalResponseMs: number;
+  medianResponseMs: number;
 }
 
-/** One answer for each of `characters`. A wrong answer gives the closest lookalike. */
+/** One answer for each of `characters`. An incorrect answer gives the closest similar character. */
 export function simulateAnswers(
   characters: Character[],
-  { accuracy, typicalResponseMs }: Skill,
+  { accuracy, medianResponseMs }: Skill,
   getRandomNumber: GetRandomNumber,
 ): SampleAnswer[] {
   return characters.map(({ id, similarIds }) => ({
     characterId: id,
     answeredCharacterId: getRandomNumber() < accuracy ? undefined : similarIds[0],
-    responseMs: Math.round(typicalResponseMs * (0.6 + 0.8 * getRandomNumber())),
+    responseMs: Math.round(medianResponseMs * (0.6 + 0.8 * getRandomNumber())),
   }));
 }

@@ -19,7 +19,8 @@ export function captureScene(name, { query = '', hasKeyboard = false }, arrange?
       await page.setViewportSize({ ...viewport, height: viewport.height - keyboardHeight });
     }
     await page.clock.pauseAt(Date.now());
-    await page.goto(`/?${query}&api=accept&random=seeded`);
+    const overrides = Object.fromEntries(new URLSearchParams(query));
+    await page.goto(`/?${new URLSearchParams({ api: 'accept', random: 'seeded', ...overrides })}`);
     await page.getByTestId('start-quiz').waitFor();
     await arrange?.(page);
     await page.clock.runFor(200);

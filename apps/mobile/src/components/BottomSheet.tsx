@@ -33,7 +33,11 @@ export function BottomSheet({ children }: PropsWithChildren) {
   });
 
   return (
-    <View className="flex-1 bg-backdrop" aria-modal onAccessibilityEscape={closeSheet}>
+    <View
+      className="flex-1 bg-backdrop"
+      accessibilityViewIsModal
+      onAccessibilityEscape={closeSheet}
+    >
       {/* The keyboard covers the bottom inset, which the sheet already pads. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -24,7 +24,6 @@ interface ButtonProps {
   isBusy?: boolean;
   'aria-label'?: string;
   className?: string;
-  testID?: string;
 }
 
 export function Button({

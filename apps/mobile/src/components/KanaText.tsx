@@ -19,6 +19,8 @@ export function KanaText({ size, ...props }: KanaTextProps) {
     <Text
       font="kana"
       accessibilityLanguage="ja-JP"
+      // Android scales lineHeight even where maxFontSizeMultiplier holds the size.
+      allowFontScaling={size < MAX_SCALED_SIZE}
       maxFontSizeMultiplier={Math.max(1, Math.min(MAX_SCALED_SIZE / size, MAX_FONT_SCALE))}
       style={{
         fontSize: size,

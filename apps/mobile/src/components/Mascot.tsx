@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-// The drawing keeps its own colours in both themes.
+// The drawing keeps its own colours in both themes. scripts/mascot.svg repeats it for the icons.
 const FUR = '#F2A649';
 const EAR = '#E8963A';
 const INNER_EAR = '#FFE3C7';

@@ -1,5 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
+import { removeMarkup } from '../domain/format';
 import { fontFamilies, textStyles } from '../theme/tokens';
 import { Text, type TextProps } from './Text';
 
@@ -36,8 +37,4 @@ export function RichText({
       {children.split(SPAN_PATTERN).map(renderSpan)}
     </Text>
   );
-}
-
-export function removeMarkup(text: string): string {
-  return text.replaceAll('**', '');
 }

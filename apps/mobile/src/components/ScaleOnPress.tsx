@@ -4,20 +4,23 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 const PRESSED_SCALE = 0.97;
 
-export interface ScaleOnPressProps extends Omit<PressableProps, 'children' | 'style'> {
+interface ScaleOnPressProps extends Omit<PressableProps, 'children' | 'style' | 'onPressOut'> {
   'aria-label': string;
   children: ReactNode;
 }
 
-/** The base of every button. `className` lays out the touch target; the child draws it. */
-export function ScaleOnPress({ children, ...props }: ScaleOnPressProps) {
+/** For filled buttons and cards. `className` lays out the touch target; the child draws it. */
+export function ScaleOnPress({ children, onPressIn, ...props }: ScaleOnPressProps) {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
     <Pressable
       role="button"
-      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: 80 }))}
+      onPressIn={event => {
+        scale.set(withTiming(PRESSED_SCALE, { duration: 80 }));
+        onPressIn?.(event);
+      }}
       onPressOut={() => scale.set(withTiming(1, { duration: 140 }))}
       {...props}
     >

@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             className="min-h-11 grow p-[3px] active:opacity-70"
           >
             <View
-              className={`grow flex-row items-center justify-center gap-2 rounded-[9px] px-1 ${isSelected ? 'bg-surfaceElevated' : 'bg-transparent'}`}
+              className={`grow flex-row items-center justify-center gap-2 rounded-key px-1 ${isSelected ? 'bg-surfaceElevated' : 'bg-transparent'}`}
               style={isSelected && shadows.control}
             >
               {kana !== undefined && (

@@ -1,40 +1,46 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Text } from './Text';
 
-/** Beyond this, a column title's longest word no longer fits a quarter of a narrow screen. */
-const MAX_TITLE_FONT_SCALE = 1.25;
+interface Row {
+  title: string;
+  values: string[];
+}
 
 interface TableProps {
   columnTitles: string[];
-  rows: { title: string; values: string[] }[];
+  rows: Row[];
+}
+
+function describeRow({ title, values }: Row, columnTitles: string[]): string {
+  const cells = columnTitles.map((columnTitle, index) => `${columnTitle} ${values[index] ?? ''}`);
+  return `${title}: ${cells.join(', ')}`;
 }
 
 export function Table({ columnTitles, rows }: TableProps) {
+  // Large text does not fit the columns, so each row becomes a sentence.
+  if (useHasLargeText()) {
+    return rows.map((row, index) => <Text key={index}>{describeRow(row, columnTitles)}</Text>);
+  }
   return (
     <View>
       <View aria-hidden className="flex-row items-end pb-2">
         <View className="flex-1" />
         {columnTitles.map(title => (
-          <Text
-            key={title}
-            variant="caption"
-            color="muted"
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            className="flex-1 text-right"
-          >
+          <Text key={title} variant="caption" color="muted" className="flex-1 text-right">
             {title}
           </Text>
         ))}
       </View>
-      {rows.map(({ title, values }, rowIndex) => (
+      {rows.map((row, rowIndex) => (
         <View
           key={rowIndex}
           accessible
-          aria-label={`${title}: ${columnTitles.map((columnTitle, index) => [columnTitle, values[index]].join(' ')).join(', ')}`}
+          aria-label={describeRow(row, columnTitles)}
           className="flex-row border-t border-divider py-2"
         >
-          {[title, ...values].map((text, columnIndex) => (
+          {[row.title, ...row.values].map((text, columnIndex) => (
             <Text
               key={columnIndex}
               font="semibold"

@@ -1,7 +1,7 @@
 import Target from 'lucide-react-native/icons/target';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Icon } from '../components/Icon';
@@ -10,12 +10,14 @@ import { Text } from '../components/Text';
 import { formatAccuracy } from '../domain/format';
 import { getDeckProgress } from '../domain/mastery';
 import { useDependencies } from '../hooks/useDependencies';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { getSelectedProgress } from '../store/progressStore';
+import { getLatestSession } from '../store/sessionStore';
 import { useProgressStore, useSessionStore } from '../store/storeHooks';
 import { useColors } from '../theme/ThemeProvider';
 import { shadows } from '../theme/tokens';
 
 const ICON_SIZE = 22;
-const MAX_LABELLED_FONT_SCALE = 1.3;
 
 // Each value subscribes by itself, so that an answer renders only the figures that it changes.
 
@@ -28,26 +30,25 @@ function StatValue({ label, value, testID }: { label: string; value: string; tes
 }
 
 function StreakIcon() {
-  const hasStreak = useSessionStore(({ session }) => Boolean(session?.currentStreak));
+  const hasStreak = useSessionStore(state => Boolean(getLatestSession(state)?.currentStreak));
   return <Icon icon={Zap} size={ICON_SIZE} color={hasStreak ? 'accentText' : 'muted'} />;
 }
 
 function StreakValue() {
-  const streak = useSessionStore(({ session }) => session?.currentStreak ?? 0);
+  const streak = useSessionStore(state => getLatestSession(state)?.currentStreak ?? 0);
   return <StatValue label="Streak" value={String(streak)} testID="stats-streak" />;
 }
 
 function AccuracyValue() {
-  const accuracy = useSessionStore(({ session }) =>
-    formatAccuracy(session?.correct ?? 0, session?.answered ?? 0),
-  );
+  const accuracy = useSessionStore(state => {
+    const session = getLatestSession(state);
+    return formatAccuracy(session?.correct ?? 0, session?.answered ?? 0);
+  });
   return <StatValue label="Accuracy" value={accuracy} testID="stats-accuracy" />;
 }
 
 function useDeckProgress() {
-  return useProgressStore(
-    useShallow(state => getDeckProgress(state.snapshot.scripts[state.selectedScript])),
-  );
+  return useProgressStore(useShallow(state => getDeckProgress(getSelectedProgress(state))));
 }
 
 function ProgressIcon() {
@@ -71,7 +72,7 @@ const STATS: { label: string; icon: ReactNode; value: ReactNode }[] = [
 export function StatsBar({ isCompact = false }: { isCompact?: boolean }) {
   const { GradientView } = useDependencies();
   const colors = useColors();
-  const hasLabels = useWindowDimensions().fontScale <= MAX_LABELLED_FONT_SCALE && !isCompact;
+  const hasLabels = !useHasLargeText() && !isCompact;
 
   return (
     <View className="rounded-card bg-surface" style={shadows.floating}>

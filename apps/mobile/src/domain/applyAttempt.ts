@@ -13,8 +13,6 @@ export interface AttemptOutcome {
   hasUnlockedDakuten: boolean;
 }
 
-export const NO_OUTCOME: AttemptOutcome = { newBestMs: null, hasUnlockedDakuten: false };
-
 export interface AppliedAttempt {
   snapshot: ProgressSnapshot;
   session: Session;

@@ -15,7 +15,7 @@ export interface CharacterStat {
 /** Keyed by mode, then by characterId. A character without attempts has no entry. */
 export type CharacterStats = Record<Mode, Record<string, CharacterStat>>;
 
-export type CombinedStat = Pick<CharacterStat, 'attempts' | 'correct' | 'recent'>;
+type CombinedStat = Pick<CharacterStat, 'attempts' | 'correct' | 'recent'>;
 
 export function getStat(stats: CharacterStats, characterId: string, mode: Mode): CharacterStat {
   return (

@@ -1,4 +1,6 @@
-import { getChartRows } from './chart';
+import { joinKana, parseKana } from '../../test/support/answers';
+import { getCharacter } from './characters';
+import { getChartRows, toggleSelection } from './chart';
 
 const formatRow = row => row.map(cell => (cell === null ? '_' : cell.kana)).join('');
 
@@ -18,5 +20,20 @@ describe('getChartRows', () => {
     ['katakana', 'dakuten', 'ガギグゲゴ ザジズゼゾ ダヂヅデド バビブベボ パピプペポ'],
   ])('lays out %s %s in five columns', (script, group, expectedRows) => {
     expect(getChartRows(script, group).map(formatRow)).toEqual(expectedRows.split(' '));
+  });
+});
+
+describe('toggleSelection', () => {
+  it.each([
+    ['か', 'あ', 'あか'],
+    ['あか', 'あ', 'か'],
+    ['い', 'あいう', 'あいう'],
+    ['あいうか', 'あいう', 'か'],
+  ])('turns %s, toggled with %s, into %s', (selectedKana, toggledKana, expectedKana) => {
+    const selectedIds = toggleSelection(
+      parseKana(selectedKana).map(({ id }) => id),
+      parseKana(toggledKana),
+    );
+    expect(joinKana(selectedIds.map(getCharacter))).toBe(expectedKana);
   });
 });

@@ -1,4 +1,10 @@
-import { type Character, type CharacterGroup, getGroupCharacters, type Script } from './characters';
+import {
+  type Character,
+  type CharacterGroup,
+  CHARACTERS,
+  getGroupCharacters,
+  type Script,
+} from './characters';
 
 const COLUMN_VOWELS = ['a', 'i', 'u', 'e', 'o'];
 
@@ -20,4 +26,12 @@ export function getChartRows(script: Script, group: CharacterGroup): (Character 
     currentRow[columnIndex] = character;
   }
   return rows;
+}
+
+/** Selects all of `characters`, or deselects them if all were selected. Keeps chart order. */
+export function toggleSelection(selectedIds: string[], characters: Character[]): string[] {
+  const wereAllSelected = characters.every(({ id }) => selectedIds.includes(id));
+  return CHARACTERS.filter(character =>
+    characters.includes(character) ? !wereAllSelected : selectedIds.includes(character.id),
+  ).map(({ id }) => id);
 }

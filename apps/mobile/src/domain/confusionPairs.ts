@@ -1,5 +1,5 @@
 import type { Attempt } from './attempt';
-import { getCharacter } from './characters';
+import { type Character, getCharacter } from './characters';
 import { type DeckState, isInActiveDeck } from './deck';
 
 const RESOLVING_STREAK = 5;
@@ -55,4 +55,13 @@ export function getConfusedIds(pairs: ConfusionPair[], characterId: string): str
   return pairs
     .filter(pair => pair.characterIds.includes(characterId))
     .flatMap(pair => pair.characterIds.filter(id => id !== characterId));
+}
+
+/** Whether the two look similar, or this learner has answered one for the other. */
+export function areConfusable(
+  first: Character,
+  second: Character,
+  pairs: ConfusionPair[],
+): boolean {
+  return [...first.similarIds, ...getConfusedIds(pairs, first.id)].includes(second.id);
 }

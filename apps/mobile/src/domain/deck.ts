@@ -19,14 +19,14 @@ export function getActiveDeck(deckState: DeckState): Character[] {
   );
 }
 
-/** The lookalikes of `character` within the active deck, closest first. */
+/** The characters similar to `character` within the active deck, closest first. */
 export function getSimilarCharacters(character: Character, deckState: DeckState): Character[] {
   return character.similarIds
     .map(getCharacter)
     .filter(similarCharacter => isInActiveDeck(similarCharacter, deckState));
 }
 
-/** The lookalikes worth showing to the learner: later ones resemble `character` only faintly. */
+/** The similar characters worth showing: later ones resemble `character` only faintly. */
 export function getClosestCharacters(character: Character, deckState: DeckState): Character[] {
   return getSimilarCharacters(character, deckState).slice(0, 3);
 }

@@ -4,7 +4,7 @@ import { type GetRandomNumber, shuffleItems } from './random';
 
 const DISTRACTOR_COUNT = 3;
 
-/** Takes `confusedCharacter`, the closest lookalike, other lookalikes, then any of the deck. */
+/** Takes `confusedCharacter`, then similar characters, the closest first, then any of the deck. */
 export function selectDistractors(
   character: Character,
   deckState: DeckState,

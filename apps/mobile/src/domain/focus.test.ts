@@ -1,8 +1,7 @@
 import { joinKana, parseKana } from '../../test/support/answers';
 import { DECK_CASES } from '../../test/support/decks';
-import { getCharacter } from './characters';
 import { getActiveDeck } from './deck';
-import { getFocusPadding, toggleSelection } from './focus';
+import { getFocusPadding } from './focus';
 import { EMPTY_SNAPSHOT } from './progress';
 
 describe('getFocusPadding', () => {
@@ -19,26 +18,11 @@ describe('getFocusPadding', () => {
     },
   );
 
-  it('pads a pair with the closest lookalike of each', () => {
+  it('pads a pair with the closest similar character of each', () => {
     expect(joinKana(getFocusPadding(parseKana('シツ'), katakanaDeckState))).toBe('ンソ');
   });
 
   it.each(['アイウエ', 'アイウエオ'])('adds nothing to %s', kanaText => {
     expect(getFocusPadding(parseKana(kanaText), katakanaDeckState)).toEqual([]);
-  });
-});
-
-describe('toggleSelection', () => {
-  it.each([
-    ['か', 'あ', 'あか'],
-    ['あか', 'あ', 'か'],
-    ['い', 'あいう', 'あいう'],
-    ['あいうか', 'あいう', 'か'],
-  ])('turns %s, toggled with %s, into %s', (selectedKana, toggledKana, expectedKana) => {
-    const selectedIds = toggleSelection(
-      parseKana(selectedKana).map(({ id }) => id),
-      parseKana(toggledKana),
-    );
-    expect(joinKana(selectedIds.map(getCharacter))).toBe(expectedKana);
   });
 });

@@ -1,11 +1,11 @@
-import { type Character, CHARACTERS, getCharacter } from './characters';
+import { type Character, getCharacter } from './characters';
 import { type ConfusionPair, getConfusedIds } from './confusionPairs';
 import { type DeckState, getActiveDeck, getSimilarCharacters } from './deck';
 
 // No character repeats, so two would strictly alternate and need no reading.
 const MIN_FOCUS_SIZE = 4;
 
-/** The lookalikes to add to `characters` so that a focus has `MIN_FOCUS_SIZE` members. */
+/** The similar characters to add to `characters` so that a focus has `MIN_FOCUS_SIZE` members. */
 export function getFocusPadding(characters: Character[], deckState: DeckState): Character[] {
   const similarCharacters = characters
     .flatMap(character =>
@@ -22,22 +22,14 @@ export function getFocusPadding(characters: Character[], deckState: DeckState): 
   return [...candidates].slice(characters.length, MIN_FOCUS_SIZE);
 }
 
-/** The character most often confused with `character`, preferring a member of the focus. */
+/** A character that is confused with `character`: the first in the focus, or the most frequent. */
 export function findConfusedCharacter(
   character: Character,
   confusionPairs: ConfusionPair[],
   focusCharacterIds: string[],
 ): Character | undefined {
-  const confusedCharacters = getConfusedIds(confusionPairs, character.id).map(getCharacter);
-  return (
-    confusedCharacters.find(({ id }) => focusCharacterIds.includes(id)) ?? confusedCharacters[0]
-  );
-}
-
-/** Selects all of `characters`, or deselects them if all were selected. Keeps chart order. */
-export function toggleSelection(selectedIds: string[], characters: Character[]): string[] {
-  const wereAllSelected = characters.every(({ id }) => selectedIds.includes(id));
-  return CHARACTERS.filter(character =>
-    characters.includes(character) ? !wereAllSelected : selectedIds.includes(character.id),
-  ).map(({ id }) => id);
+  const confusedIds = getConfusedIds(confusionPairs, character.id);
+  // The characters that the learner chose come before the padding.
+  const confusedId = focusCharacterIds.find(id => confusedIds.includes(id)) ?? confusedIds[0];
+  return confusedId === undefined ? undefined : getCharacter(confusedId);
 }

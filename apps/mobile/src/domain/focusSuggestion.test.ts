@@ -15,8 +15,16 @@ it('suggests the first row to a beginner', () => {
   expect(buildSuggestion()).toEqual({ reason: 'firstRow', characters: parseKana('あいうえお') });
 });
 
-it('prefers the next unseen row to a confusion pair', () => {
-  expect(buildSuggestion(CONFUSION)).toEqual({
+it('prefers a wholly unseen row to the characters that block the unlock', () => {
+  const answers = ALL_SEEN.slice(0, -3);
+  expect(buildSuggestion(answers, answers)).toEqual({
+    reason: 'nextRow',
+    characters: parseKana('わを'),
+  });
+});
+
+it('prefers the next row with an unseen character to a confusion pair', () => {
+  expect(buildSuggestion(createAnswers('あいうえおか'), CONFUSION)).toEqual({
     reason: 'nextRow',
     characters: parseKana('かきくけこ'),
   });

@@ -11,25 +11,21 @@ export interface FocusSuggestion {
   characters: Character[];
 }
 
-function suggestUnseenRow(progress: ScriptProgress): FocusSuggestion | null {
+function suggestUnlockStep(progress: ScriptProgress): FocusSuggestion | null {
+  const isUnseen = (character: Character) => getMastery(progress, character) === 'unseen';
   const rows = getChartRows(progress.deckState.script, 'base').map(row =>
     row.filter(character => character !== null),
   );
-  const unseenRow = rows.find(row =>
-    row.every(character => getMastery(progress, character) === 'unseen'),
-  );
-  if (!unseenRow) {
-    return null;
-  }
-  return { reason: unseenRow === rows[0] ? 'firstRow' : 'nextRow', characters: unseenRow };
-}
-
-function suggestUnlockRemainder(progress: ScriptProgress): FocusSuggestion | null {
   const { isMet, remainingCharacters } = getUnlockConditions(progress).coverage;
-  if (isMet || remainingCharacters.length > MAX_UNLOCK_SUGGESTION_SIZE) {
+  const hasStartedEveryRow = !rows.some(row => row.every(isUnseen));
+  if (hasStartedEveryRow && !isMet && remainingCharacters.length <= MAX_UNLOCK_SUGGESTION_SIZE) {
+    return { reason: 'unlock', characters: remainingCharacters };
+  }
+  const nextRow = rows.find(row => row.some(isUnseen));
+  if (!nextRow) {
     return null;
   }
-  return { reason: 'unlock', characters: remainingCharacters };
+  return { reason: nextRow === rows[0] ? 'firstRow' : 'nextRow', characters: nextRow };
 }
 
 function suggestConfusionPair({ confusionPairs }: ScriptProgress): FocusSuggestion | null {
@@ -41,10 +37,5 @@ function suggestConfusionPair({ confusionPairs }: ScriptProgress): FocusSuggesti
 }
 
 export function getFocusSuggestion(progress: ScriptProgress): FocusSuggestion | null {
-  if (progress.deckState.dakutenUnlocked) {
-    return suggestConfusionPair(progress);
-  }
-  return (
-    suggestUnseenRow(progress) ?? suggestUnlockRemainder(progress) ?? suggestConfusionPair(progress)
-  );
+  return suggestUnlockStep(progress) ?? suggestConfusionPair(progress);
 }

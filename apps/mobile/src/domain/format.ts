@@ -1,5 +1,5 @@
 import type { Mode } from './attempt';
-import type { Script } from './characters';
+import { getCharacter, type Script } from './characters';
 
 export const NO_VALUE = '–';
 export const UNLOCK_NOTE = 'Voiced characters unlocked';
@@ -23,7 +23,16 @@ export function formatAccuracy(correctCount: number, answerCount: number): strin
   return answerCount === 0 ? NO_VALUE : formatPercentage(correctCount / answerCount);
 }
 
-/** "1 time", "2 times". */
+/** "1 stroke", "2 strokes". */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatKanaList(characterIds: string[]): string {
+  return characterIds.map(id => getCharacter(id).kana).join('');
+}
+
+/** Removes the `**` that marks bold words. */
+export function removeMarkup(text: string): string {
+  return text.replaceAll('**', '');
 }

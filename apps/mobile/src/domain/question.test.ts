@@ -61,7 +61,7 @@ describe.each(DECK_CASES)('$name', ({ progress }) => {
       );
     });
 
-    it('offers the closest lookalike', () => {
+    it('offers the closest similar character', () => {
       expectOfEveryQuestion(({ character, options }) =>
         expect(options).toContain(getSimilarCharacters(character, deckState)[0]),
       );
@@ -86,7 +86,7 @@ it('puts the correct option at every index', () => {
   expect(new Set(indexes)).toEqual(new Set([0, 1, 2, 3]));
 });
 
-it('varies the distractors within the lookalikes when there are more than three', () => {
+it('varies the distractors within the similar characters when there are more than three', () => {
   const [character] = parseKana('ぬ');
   const similarCharacters = getSimilarCharacters(character, buildHiraganaProgress().deckState);
   const offeredCharacters = createQuestions('ぬ').flatMap(({ options }) => options);
@@ -103,7 +103,7 @@ describe('with ぬ confused with く twice and with へ once', () => {
 
   it.each([
     ['く', 'なにぬね'],
-    ['へ', 'ぬへなに'],
+    ['へ', 'ぬへくな'],
   ])('always offers %s when the focus is %s', (expectedKana, focusKana) => {
     const focusCharacterIds = parseKana(focusKana).map(({ id }) => id);
     for (const { options } of createQuestions('ぬ', { progress, focusCharacterIds })) {

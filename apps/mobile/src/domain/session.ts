@@ -21,7 +21,7 @@ export interface Session extends SessionOptions {
   correct: number;
   currentStreak: number;
   bestStreak: number;
-  /** The records set in this session: bestMs keyed by characterId. */
+  /** Each bestMs that this session improved, keyed by characterId. */
   newBestTimes: Record<string, number>;
   confusionPairs: ConfusionPair[];
   /** Correct answers only. */

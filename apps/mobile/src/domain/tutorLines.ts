@@ -1,16 +1,22 @@
-import { type Character, OTHER_SCRIPT, type Script } from './characters';
+import { type Character, OTHER_SCRIPT } from './characters';
+import { formatKanaList } from './format';
 import type { ReplyGrade } from './gradeReply';
+import type { SessionOptions } from './session';
 import { getTypingGuide } from './typingGuide';
 
 const IDENTICAL_GLYPH_PAIRS = ['へヘ', 'べベ', 'ぺペ'];
 /** The romaji keys of ん, ぢ, づ and を, which differ from how those are read. */
 const IRREGULAR_ROMAJI_KEYS = ['nn', 'di', 'du', 'wo'];
 
-export function getGreetingLines(script: Script): string[] {
-  const greeting = `I’ll send you a syllable.\nText it back in ${script}!`;
-  return script === 'katakana'
-    ? [greeting, 'Your keyboard types hiragana first. Pick the katakana from its suggestions.']
-    : [greeting];
+export function getGreetingLines({ script, focusCharacterIds }: SessionOptions): string[] {
+  const lines = [`I’ll send you a syllable.\nText it back in ${script}!`];
+  if (script === 'katakana') {
+    lines.push('Your keyboard types hiragana first. Pick the katakana from its suggestions.');
+  }
+  if (focusCharacterIds) {
+    lines.push(`We’ll stick to ${formatKanaList(focusCharacterIds)}.`);
+  }
+  return lines;
 }
 
 function getOtherScriptLines(reply: string, target: Character): string[] {

@@ -1,5 +1,4 @@
 import { type Character, convertToScript } from './characters';
-import { getChartRows } from './chart';
 
 export type FlickDirection = 'tap' | 'left' | 'up' | 'right' | 'down';
 
@@ -18,12 +17,16 @@ export interface TypingGuide {
 
 const FLICK_DIRECTIONS: readonly FlickDirection[] = ['tap', 'left', 'up', 'right', 'down'];
 
-/** Each chart row is one key, except the last two: わ, を and ん share a key. */
 const FLICK_KEYS: readonly FlickKey[] = [
-  ...getChartRows('hiragana', 'base')
-    .slice(0, -2)
-    .map(row => row.map(character => character?.kana))
-    .flatMap(([tap, left, up, right, down]) => (tap ? [{ tap, left, up, right, down }] : [])),
+  { tap: 'あ', left: 'い', up: 'う', right: 'え', down: 'お' },
+  { tap: 'か', left: 'き', up: 'く', right: 'け', down: 'こ' },
+  { tap: 'さ', left: 'し', up: 'す', right: 'せ', down: 'そ' },
+  { tap: 'た', left: 'ち', up: 'つ', right: 'て', down: 'と' },
+  { tap: 'な', left: 'に', up: 'ぬ', right: 'ね', down: 'の' },
+  { tap: 'は', left: 'ひ', up: 'ふ', right: 'へ', down: 'ほ' },
+  { tap: 'ま', left: 'み', up: 'む', right: 'め', down: 'も' },
+  { tap: 'や', up: 'ゆ', down: 'よ' },
+  { tap: 'ら', left: 'り', up: 'る', right: 'れ', down: 'ろ' },
   { tap: 'わ', left: 'を', up: 'ん' },
 ];
 

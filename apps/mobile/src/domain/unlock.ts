@@ -8,7 +8,7 @@ export const UNLOCK_MIN_ACCURACY = 0.85;
 export const UNLOCK_ACCURACY_WINDOW = 50;
 const UNLOCK_MIN_CORRECT_PER_CHARACTER = 2;
 
-export interface UnlockConditions {
+interface UnlockConditions {
   attempts: { isMet: boolean; count: number };
   accuracy: { isMet: boolean; ratio: number };
   coverage: { isMet: boolean; remainingCharacters: Character[] };

@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 700;
+/** What the quiz, the tallest layout that should not scroll, needs with the system bars. */
+const MIN_REGULAR_HEIGHT = 790;
 
-/** True on small phones, and on larger ones when enlarged text takes up the height. */
 export function useIsShortScreen(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_HEIGHT;
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
+import { getSelectedProgress } from '../store/progressStore';
 import { useStores } from '../store/storeHooks';
 
 const skipSubscription = () => () => undefined;
@@ -12,6 +13,5 @@ const skipSubscription = () => () => undefined;
 export function useVisibleProgress() {
   const { progressStore } = useStores();
   const subscribe = useIsFocused() ? progressStore.subscribe : skipSubscription;
-  const { snapshot, selectedScript } = useSyncExternalStore(subscribe, progressStore.getState);
-  return snapshot.scripts[selectedScript];
+  return getSelectedProgress(useSyncExternalStore(subscribe, progressStore.getState));
 }

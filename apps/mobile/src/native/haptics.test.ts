@@ -8,7 +8,7 @@ it.each([
   ['success', 'notificationSuccess'],
   ['error', 'notificationError'],
 ])('plays %s as %s', (type, expectedNativeType) => {
-  haptics.playFeedback(type);
+  haptics.playHaptic(type);
 
   expect(NativeModules.RNHapticFeedback.trigger).toHaveBeenLastCalledWith(
     expectedNativeType,

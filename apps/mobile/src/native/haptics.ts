@@ -5,5 +5,5 @@ import type { Haptics } from '../dependencies';
 const FEEDBACK_TYPES = { success: 'notificationSuccess', error: 'notificationError' } as const;
 
 export const haptics: Haptics = {
-  playFeedback: type => trigger(FEEDBACK_TYPES[type]),
+  playHaptic: type => trigger(FEEDBACK_TYPES[type]),
 };

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { resetListenerState } from 'react-native-iap';
 
 import { iapHybridObject, nativeBilling } from '../../test/nativeFakes/billing';
-import { TIP_PRODUCT_IDS } from '../domain/tips';
+import { TIP_PRODUCT_IDS } from '../domain/tipProducts';
 import { createTipStore } from './tipStore';
 
 const [SMALL_TIP, MEDIUM_TIP, LARGE_TIP] = TIP_PRODUCT_IDS;

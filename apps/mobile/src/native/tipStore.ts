@@ -14,7 +14,7 @@ import {
 } from 'react-native-iap';
 
 import type { PurchaseResult, StorePurchase, TipStore, TipTier } from '../dependencies';
-import { TIP_PRODUCT_IDS, type TipProductId } from '../domain/tips';
+import { TIP_PRODUCT_IDS, type TipProductId } from '../domain/tipProducts';
 import { getResultForErrorCode } from './purchaseErrors';
 
 interface PurchaseRequest {

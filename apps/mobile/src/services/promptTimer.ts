@@ -8,6 +8,7 @@ export interface PromptTimer {
   cancelHint(): void;
   /** The timer runs only while no reason pauses it. */
   setPaused(reason: PauseReason, isPaused: boolean): void;
+  isPaused(reason: PauseReason): boolean;
   getReading(): { responseMs: number; hintShown: boolean };
 }
 
@@ -59,6 +60,7 @@ export function createPromptTimer(): PromptTimer {
       }
       scheduleHint();
     },
+    isPaused: reason => pauseReasons.has(reason),
     getReading: () => ({ responseMs: Math.round(getElapsedMs()), hintShown }),
   };
 }

@@ -10,7 +10,7 @@ export interface LogFormat<Entry> {
   chunkSchema: z.ZodMiniType<Entry[]>;
 }
 
-export interface LogWriter<Entry> {
+interface LogWriter<Entry> {
   /** Buffers `entry` until a flush succeeds. */
   append(entry: Entry): void;
   /** Writes the buffered entries and returns the log's length. Throws when the storage does. */

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../dependencies';
 import { QUIZ_DIRECTIONS } from '../domain/attempt';
 import type { FeedbackOutbox } from '../domain/feedback';
 import type { Settings } from '../domain/settings';
-import type { TipPurchase } from '../domain/tips';
+import type { TipPurchase } from '../domain/tipProducts';
 import { createStoredValue } from './storedValue';
 
 // The values in settingsStorage, which survive a progress reset.

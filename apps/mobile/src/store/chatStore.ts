@@ -44,7 +44,7 @@ export function createChatStore(sessionStore: SessionStore) {
         if (!session) {
           return;
         }
-        set({ messages: addMessages([], createTutorMessages(getGreetingLines(session.script))) });
+        set({ messages: addMessages([], createTutorMessages(getGreetingLines(session))) });
         postNextPrompt(session);
       },
       sendReply(text) {

@@ -43,8 +43,8 @@ export function createFeedbackStore(
     }
 
     return {
-      text: readOrReplace(storedText, '', 'your unsent feedback') ?? '',
-      outbox: readOrReplace(storedOutbox, EMPTY_OUTBOX, 'your unsent feedback') ?? EMPTY_OUTBOX,
+      text: readOrReplace(storedText, 'your unsent feedback', ''),
+      outbox: readOrReplace(storedOutbox, 'your unsent feedback', EMPTY_OUTBOX),
       sendingDraftId: null,
       setText(text) {
         tryWrite(() => storedText.write(text));

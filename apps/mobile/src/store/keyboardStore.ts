@@ -9,6 +9,7 @@ import {
 interface KeyboardState {
   /** From the latest evidence: a change in what the OS reports, or a typed reply. */
   language: KeyboardLanguage;
+  reportedLanguage: KeyboardLanguage;
   isNoticeDismissed: boolean;
   observeLanguageTag: (languageTag: string) => void;
   observeTypedText: (text: string) => void;
@@ -16,17 +17,15 @@ interface KeyboardState {
 }
 
 export function createKeyboardStore() {
-  let reportedLanguage: KeyboardLanguage = 'unknown';
-
-  return createStore<KeyboardState>(set => ({
+  return createStore<KeyboardState>((set, get) => ({
     language: 'unknown',
+    reportedLanguage: 'unknown',
     isNoticeDismissed: false,
     observeLanguageTag(languageTag) {
       const language = parseKeyboardLanguage(languageTag);
       // Some keyboards report the wrong language, so a repeated report does not overrule a reply.
-      if (language !== 'unknown' && language !== reportedLanguage) {
-        reportedLanguage = language;
-        set({ language });
+      if (language !== 'unknown' && language !== get().reportedLanguage) {
+        set({ language, reportedLanguage: language });
       }
     },
     observeTypedText(text) {

@@ -4,7 +4,7 @@ import type { AppDependencies } from '../dependencies';
 import { type AppliedAttempt, applyAttempt } from '../domain/applyAttempt';
 import type { Attempt } from '../domain/attempt';
 import type { Script } from '../domain/characters';
-import { applySessionEnd, type ProgressSnapshot } from '../domain/progress';
+import { applySessionEnd, type ProgressSnapshot, type ScriptProgress } from '../domain/progress';
 import { type EndedSession, endSessionAtLastActivity, type Session } from '../domain/session';
 import { loadProgress } from '../storage/loadProgress';
 import { getStoredScript } from '../storage/progressFormat';
@@ -79,4 +79,8 @@ export function createProgressStore(
     reportDataLoss('some of your saved progress');
   }
   return store;
+}
+
+export function getSelectedProgress({ snapshot, selectedScript }: ProgressState): ScriptProgress {
+  return snapshot.scripts[selectedScript];
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { AppDependencies, PurchaseResult, StorePurchase, TipTier } from '../dependencies';
-import type { TipProductId } from '../domain/tips';
+import type { TipProductId } from '../domain/tipProducts';
 import { getStoredTipPurchases } from '../storage/settingsFormat';
 import type { SnackbarStore } from './snackbarStore';
 import type { StorageGuard } from './storageGuard';
@@ -55,7 +55,7 @@ export function createPurchaseStore(
     },
     recordPurchase(purchase) {
       const { productId, transactionId } = purchase;
-      const records = readOrReplace(storedPurchases, [], 'the list of your past tips') ?? [];
+      const records = readOrReplace(storedPurchases, 'the list of your past tips', []);
       if (!records.some(record => record.transactionId === transactionId)) {
         const record = { productId, transactionId, at: Date.now() };
         // A purchase that stays unfinished, here or below, is recovered at the next foreground.

@@ -60,7 +60,8 @@ export function createQuizStore(
     selectOption(option) {
       const { question, answer, showNextQuestion } = get();
       const { session, captureAttempt, recordAttempt } = sessionStore.getState();
-      if (!session || !question || answer) {
+      // A double tap on the button that started the quiz can reach an option in mid-transition.
+      if (!session || !question || answer || promptTimer.isPaused('screenHidden')) {
         return;
       }
       promptTimer.cancelHint();

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { AppDependencies } from '../dependencies';
-import { type AttemptOutcome, NO_OUTCOME } from '../domain/applyAttempt';
+import type { AttemptOutcome } from '../domain/applyAttempt';
 import type { Attempt } from '../domain/attempt';
 import { type Character, getCharacter, getSpokenText } from '../domain/characters';
 import { selectNextCharacter } from '../domain/selection';
@@ -29,7 +29,7 @@ interface SessionState {
   startPrompt: (session: Session, onHint: (character: Character) => void) => Character;
   /** Reads the timer, and holds the attempt for `recordAttempt`. */
   captureAttempt: (session: Session, answer: Answer) => void;
-  /** Applies and stores the captured attempt, if there is one. */
+  /** Applies and stores the captured attempt. A repeated call only returns the same outcome. */
   recordAttempt: () => AttemptOutcome;
   endSession: (endReason: SessionResult['endReason']) => void;
 }
@@ -48,11 +48,12 @@ export function createSessionStore(
 ) {
   let previousCharacterId: string | null = null;
   let capturedAttempt: Attempt | null = null;
+  let latestOutcome: AttemptOutcome = { newBestMs: null, hasUnlockedDakuten: false };
 
-  function playAnswerFeedback({ characterId, correct }: Answer) {
+  function playHapticAndSpeech({ characterId, correct }: Answer) {
     const { settings } = settingsStore.getState();
     if (settings.haptics) {
-      haptics.playFeedback(correct ? 'success' : 'error');
+      haptics.playHaptic(correct ? 'success' : 'error');
     }
     if (settings.speech) {
       void speechSynthesizer.speakJapanese(getSpokenText(getCharacter(characterId)));
@@ -86,17 +87,17 @@ export function createSessionStore(
         ...promptTimer.getReading(),
         at: Date.now(),
       };
-      playAnswerFeedback(answer);
+      playHapticAndSpeech(answer);
     },
     recordAttempt() {
       const { session } = get();
-      if (!session || !capturedAttempt) {
-        return NO_OUTCOME;
+      if (session && capturedAttempt) {
+        const appliedAttempt = progressStore.getState().saveAttempt(session, capturedAttempt);
+        capturedAttempt = null;
+        latestOutcome = appliedAttempt.outcome;
+        set({ session: appliedAttempt.session });
       }
-      const appliedAttempt = progressStore.getState().saveAttempt(session, capturedAttempt);
-      capturedAttempt = null;
-      set({ session: appliedAttempt.session });
-      return appliedAttempt.outcome;
+      return latestOutcome;
     },
     endSession(endReason) {
       get().recordAttempt();
@@ -115,4 +116,9 @@ export function createSessionStore(
       set({ session: null, lastResult: { session, endReason } });
     },
   }));
+}
+
+/** The open session, or the one that just ended while its screen slides away. */
+export function getLatestSession({ session, lastResult }: SessionState): Session | undefined {
+  return session ?? lastResult?.session;
 }

@@ -21,9 +21,12 @@ export function createSettingsStore(
   const replacementSettings = { ...DEFAULT_SETTINGS, diagnostics: false };
 
   return createStore<SettingsState>((set, get) => ({
-    settings:
-      storageGuard.readOrReplace(storedSettings, replacementSettings, 'your settings') ??
+    settings: storageGuard.readOrReplace(
+      storedSettings,
+      'your settings',
       DEFAULT_SETTINGS,
+      replacementSettings,
+    ),
     updateSettings(changes) {
       const settings = { ...get().settings, ...changes };
       storageGuard.tryWrite(() => storedSettings.write(settings));

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   type: 'success' | 'error';
   text: string;
 }

@@ -22,15 +22,16 @@ export function createStorageGuard(snackbarStore: SnackbarStore) {
     }
   }
 
-  /** Backs up an unreadable value and stores `replacement`. Undefined when nothing is stored. */
+  /** Returns `defaultValue` when nothing is stored. An unreadable value is backed up and replaced. */
   function readOrReplace<Value>(
     storedValue: StoredValue<Value>,
-    replacement: Value,
     subject: string,
-  ): Value | undefined {
+    defaultValue: Value,
+    replacement = defaultValue,
+  ): Value {
     const { status, value } = storedValue.read();
     if (status !== 'unreadable') {
-      return value;
+      return value ?? defaultValue;
     }
     tryWrite(() => {
       storedValue.backUp();

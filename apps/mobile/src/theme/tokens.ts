@@ -81,6 +81,7 @@ export const textStyles = {
 export const MAX_FONT_SCALE = 2;
 
 export const radii = {
+  swatch: '4px',
   tail: '6px',
   key: '8px',
   button: '12px',

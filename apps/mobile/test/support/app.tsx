@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { App } from '../../src/App';
 import { advanceTime, device } from './device';
@@ -11,7 +11,12 @@ export async function launchApp(overrides = {}) {
 
 /** Only what is in storage survives, as after a process kill. */
 export async function relaunchApp(overrides = {}) {
+  // A killed process runs no cleanup, so unmounting must write nothing.
+  const writeStubs = [device.progressStorage, device.settingsStorage].map(storage =>
+    jest.spyOn(storage, 'setString').mockImplementation(),
+  );
   screen.unmount();
+  writeStubs.forEach(stub => stub.mockRestore());
   jest.clearAllTimers();
   await launchApp(overrides);
 }
@@ -33,5 +38,9 @@ export function getTextContent(element) {
 }
 
 export function getLastAnnouncement() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.lastCall?.[0];
+  const announce = Platform.select({
+    ios: AccessibilityInfo.announceForAccessibilityWithOptions,
+    android: AccessibilityInfo.announceForAccessibility,
+  });
+  return jest.mocked(announce).mock.lastCall?.[0];
 }

@@ -4,6 +4,7 @@ import { SCRIPTS } from '../../src/domain/characters';
 import { drawWeightedItem } from '../../src/domain/random';
 import { startServices } from '../../src/services/startServices';
 import { createStores } from '../../src/store/createStores';
+import { startPractice } from '../../src/store/startPractice';
 import { device, runInBackground } from './device';
 
 const HOUR_MS = 3_600_000;
@@ -37,18 +38,6 @@ export function createFaultSimulation(seed) {
     },
   };
 
-  function startSession() {
-    const mode = drawItem(MODES);
-    stores.sessionStore
-      .getState()
-      .startSession({ mode, script: drawItem(SCRIPTS), focusCharacterIds: null });
-    if (mode === 'quiz') {
-      stores.quizStore.getState().showNextQuestion();
-    } else {
-      stores.chatStore.getState().startThread();
-    }
-  }
-
   function answerPrompt() {
     const correct = getRandomNumber() < 0.9;
     const mode = stores.sessionStore.getState().session?.mode;
@@ -61,7 +50,11 @@ export function createFaultSimulation(seed) {
       answers.push({ characterId: openPrompt.character.id, correct });
       sendReply(correct ? openPrompt.character.kana : 'xx');
     } else {
-      startSession();
+      startPractice(stores, {
+        mode: drawItem(MODES),
+        script: drawItem(SCRIPTS),
+        focusCharacterIds: null,
+      });
     }
     jest.advanceTimersByTime(drawItem([1000, 1700, 2600]));
   }

@@ -34,7 +34,7 @@ export function CharacterSheet({ navigation, route }: ScreenProps<'Character'>) 
         <ScreenFooter>
           <Button
             label="Practise with its lookalikes"
-            onPress={() => navigation.replace('Focus', { characterIds })}
+            onPress={() => navigation.navigate('Focus', { characterIds })}
           />
         </ScreenFooter>
       )}

@@ -1,7 +1,7 @@
 import { CharacterChips } from '../../components/CharacterChips';
 import { RichText } from '../../components/RichText';
 import { Section } from '../../components/Section';
-import type { Character } from '../../domain/characters';
+import { type Character, getCharacter } from '../../domain/characters';
 import { findPairTip } from '../../domain/pairTips';
 
 interface SimilarCharacterSectionProps {
@@ -13,7 +13,7 @@ export function SimilarCharacterSection({
   character,
   similarCharacters,
 }: SimilarCharacterSectionProps) {
-  const tips = similarCharacters.flatMap(similar => findPairTip(character, similar) ?? []);
+  const tips = character.similarIds.flatMap(id => findPairTip(character, getCharacter(id)) ?? []);
   return (
     <Section title="Looks like">
       <CharacterChips characters={similarCharacters} backgroundClassName="bg-surfaceMuted" />

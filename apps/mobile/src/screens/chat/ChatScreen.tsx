@@ -12,7 +12,7 @@ import { MessageList } from './MessageList';
 import { ReplyComposer } from './ReplyComposer';
 
 /** The height that the header, the stats bar, a full hint and the composer need together. */
-const MIN_REGULAR_HEIGHT = 440;
+const MIN_REGULAR_CHAT_HEIGHT = 440;
 
 function RegularHeader() {
   return (
@@ -42,7 +42,7 @@ export function ChatScreen() {
   usePracticeScreen();
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent) {
-    setIsCompact(nativeEvent.layout.height / fontScale < MIN_REGULAR_HEIGHT);
+    setIsCompact(nativeEvent.layout.height / fontScale < MIN_REGULAR_CHAT_HEIGHT);
   }
 
   return (

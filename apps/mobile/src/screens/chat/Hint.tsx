@@ -56,8 +56,13 @@ function SimilarCharacters({ character, isInline }: { character: Character; isIn
 }
 
 export function Hint({ messageId, character, isCompact }: HintProps) {
-  const isOpen = useChatStore(({ openPrompt }) => messageId > (openPrompt?.messageId ?? Infinity));
-  const hasJapaneseKeyboard = useKeyboardStore(state => state.language === 'japanese');
+  const isOpen = useChatStore(
+    ({ openPrompt }) => openPrompt !== null && messageId > openPrompt.messageId,
+  );
+  // A kana reply alone is no proof: it can be pasted.
+  const hasJapaneseKeyboard = useKeyboardStore(
+    state => state.language === 'japanese' && state.reportedLanguage !== 'other',
+  );
   // Without a Japanese keyboard, tapping the kana is the only way to answer.
   const isSendable = isOpen && !hasJapaneseKeyboard;
   const romajiLabel = getRomajiLabel(character);
@@ -88,8 +93,11 @@ export function Hint({ messageId, character, isCompact }: HintProps) {
         </View>
       </View>
       <TypingGuideView character={character} isCompact={false} />
-      {/* The katakana guide has one more step, which takes the height that chips would need. */}
-      <SimilarCharacters character={character} isInline={character.script === 'katakana'} />
+      {/* The keyboard notice, or katakana's extra step, takes the height that chips need. */}
+      <SimilarCharacters
+        character={character}
+        isInline={isSendable || character.script === 'katakana'}
+      />
     </View>
   );
 }

@@ -1,16 +1,23 @@
+import { useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-import { isTutorMessage } from '../../domain/chatMessage';
+import { type ChatMessage, isTutorMessage } from '../../domain/chatMessage';
 import { useChatStore } from '../../store/storeHooks';
 import { MessageItem } from './MessageItem';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
 
 export function MessageList({ isCompact }: { isCompact: boolean }) {
   const messages = useChatStore(state => state.messages);
+  const listRef = useRef<FlatList<ChatMessage>>(null);
   useMessageAnnouncements(messages);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [messages]);
 
   return (
     <FlatList
+      ref={listRef}
       inverted
       data={messages}
       keyExtractor={message => String(message.id)}

@@ -23,7 +23,7 @@ export function ReplyBubble({ message }: { message: Extract<ChatMessage, { type:
           {message.text}
         </KanaText>
       ) : (
-        <Text variant="label" color="onDarkFill" className="shrink py-1">
+        <Text variant="label" color="onDarkFill" className="min-w-0 shrink py-1">
           {message.text}
         </Text>
       )}

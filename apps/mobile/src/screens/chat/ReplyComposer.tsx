@@ -1,49 +1,20 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useEffect, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { ScaleOnPress } from '../../components/ScaleOnPress';
 import { TextField } from '../../components/TextField';
-import { useAppNavigation } from '../../navigation/routes';
-import { useChatStore, useKeyboardStore, useProgressStore } from '../../store/storeHooks';
+import { useProgressStore } from '../../store/storeHooks';
 import { PinnedPrompt } from './PinnedPrompt';
 import { useKeyboardDetection } from './useKeyboardDetection';
+import { useReplyField } from './useReplyField';
 
 export function ReplyComposer() {
-  const navigation = useAppNavigation();
   const script = useProgressStore(state => state.selectedScript);
-  const sendReply = useChatStore(state => state.sendReply);
-  const observeTypedText = useKeyboardStore(state => state.observeTypedText);
-  const fieldRef = useRef<TextInput>(null);
-  const textRef = useRef('');
-  const [hasText, setHasText] = useState(false);
+  const { fieldRef, hasText, handleChangeText, handleSend } = useReplyField();
   const [isFieldFocused, setIsFieldFocused] = useState(true);
   useKeyboardDetection(isFieldFocused);
-
-  // Brings the keyboard back after the help screen. A field cannot take focus mid-transition.
-  useEffect(
-    () =>
-      navigation.addListener('transitionEnd', ({ data }) => {
-        if (!data.closing) {
-          fieldRef.current?.focus();
-        }
-      }),
-    [navigation],
-  );
-
-  function handleChangeText(text: string) {
-    textRef.current = text;
-    setHasText(text.trim() !== '');
-  }
-
-  function handleSend() {
-    const text = textRef.current;
-    fieldRef.current?.clear();
-    handleChangeText('');
-    observeTypedText(text);
-    sendReply(text);
-  }
 
   return (
     <View className="flex-row items-center gap-2 border-t border-divider px-3.5 py-2">
@@ -59,8 +30,6 @@ export function ReplyComposer() {
         autoCapitalize="none"
         enterKeyHint="send"
         submitBehavior="submit"
-        // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web lacks submitBehavior.
-        blurOnSubmit={false}
         onChangeText={handleChangeText}
         onSubmitEditing={handleSend}
         onFocus={() => setIsFieldFocused(true)}

@@ -1,7 +1,6 @@
-import { removeMarkup } from '../../components/RichText';
 import { getRomajiLabel } from '../../domain/characters';
 import type { ChatMessage } from '../../domain/chatMessage';
-import { formatBestTime, UNLOCK_NOTE } from '../../domain/format';
+import { formatBestTime, removeMarkup, UNLOCK_NOTE } from '../../domain/format';
 
 const RESULT_LABELS = { correct: 'correct', incorrect: 'wrong', unscored: 'not scored' };
 

@@ -6,16 +6,20 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useFeedbackStore } from '../../store/storeHooks';
+import { useStores } from '../../store/storeHooks';
 
 const OVER_LIMIT_MESSAGE = 'Too long to send';
 
-export function FeedbackField({ codePointCount }: { codePointCount: number }) {
-  const setText = useFeedbackStore(state => state.setText);
+interface FeedbackFieldProps {
+  codePointCount: number;
+  isOverLimit: boolean;
+}
+
+export function FeedbackField({ codePointCount, isOverLimit }: FeedbackFieldProps) {
+  const { feedbackStore } = useStores();
   // A defaultValue that followed the typing would reach the native field like a value.
-  const [initialText] = useState(useFeedbackStore(state => state.text));
+  const [initialText] = useState(() => feedbackStore.getState().text);
   const heightClassName = useIsShortScreen() ? 'h-28' : 'h-48';
-  const isOverLimit = codePointCount > FEEDBACK_MAX_CODE_POINTS;
   const counter = [codePointCount, FEEDBACK_MAX_CODE_POINTS]
     .map(count => count.toLocaleString('en-GB'))
     .join(' / ');
@@ -30,7 +34,7 @@ export function FeedbackField({ codePointCount }: { codePointCount: number }) {
         autoCorrect
         textAlignVertical="top"
         defaultValue={initialText}
-        onChangeText={setText}
+        onChangeText={text => feedbackStore.getState().setText(text)}
         className={`rounded-button py-3.5 ${heightClassName}`}
       />
       <View className="flex-row flex-wrap justify-end gap-x-3">

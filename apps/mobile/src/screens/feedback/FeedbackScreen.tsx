@@ -18,8 +18,12 @@ export function FeedbackScreen() {
   // The field is uncontrolled, so a new key is how it picks up a text that was not typed.
   const [fieldKey, setFieldKey] = useState(0);
   const codePointCount = countCodePoints(text.trim());
+  const isOverLimit = codePointCount > FEEDBACK_MAX_CODE_POINTS;
 
-  useEffect(() => removeSentDrafts, [removeSentDrafts]);
+  // A sent message is listed until the learner has seen it.
+  useEffect(() => {
+    return () => removeSentDrafts();
+  }, [removeSentDrafts]);
 
   function handleSend() {
     queueText();
@@ -37,7 +41,7 @@ export function FeedbackScreen() {
       footer={
         <Button
           label="Send"
-          isDisabled={codePointCount === 0 || codePointCount > FEEDBACK_MAX_CODE_POINTS}
+          isDisabled={codePointCount === 0 || isOverLimit}
           onPress={handleSend}
         />
       }
@@ -47,7 +51,7 @@ export function FeedbackScreen() {
       <Text color="muted">
         Your message is sent with the app version. Nothing links it to you, so we can’t reply.
       </Text>
-      <FeedbackField key={fieldKey} codePointCount={codePointCount} />
+      <FeedbackField key={fieldKey} codePointCount={codePointCount} isOverLimit={isOverLimit} />
       <OutboxNotices onEdit={handleEdit} />
     </ScrollScreen>
   );

@@ -10,21 +10,24 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { Text } from '../../components/Text';
 import type { Mode } from '../../domain/attempt';
 import { getCharacter } from '../../domain/characters';
+import { areConfusable } from '../../domain/confusionPairs';
 import { getFocusPadding } from '../../domain/focus';
 import { findPairTip } from '../../domain/pairTips';
 import { useStartSession } from '../../hooks/useStartSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { getSelectedProgress } from '../../store/progressStore';
 import { useProgressStore } from '../../store/storeHooks';
 import { CharacterTiles } from './CharacterTiles';
 
 export function FocusSheet({ route }: ScreenProps<'Focus'>) {
   const startSession = useStartSession();
-  const { deckState } = useProgressStore(state => state.snapshot.scripts[state.selectedScript]);
+  const { deckState, confusionPairs } = useProgressStore(getSelectedProgress);
   const characters = route.params.characterIds.map(getCharacter);
   const paddingCharacters = getFocusPadding(characters, deckState);
   const [first, second] = characters;
-  const isPair = characters.length === 2;
-  const pairTip = isPair && first && second ? findPairTip(first, second) : undefined;
+  const isPair =
+    characters.length === 2 && first && second && areConfusable(first, second, confusionPairs);
+  const pairTip = isPair ? findPairTip(first, second) : undefined;
 
   function startMode(mode: Mode) {
     const focusCharacterIds = [...characters, ...paddingCharacters].map(({ id }) => id);

@@ -39,6 +39,7 @@ export function UnlockChecklist({ progress }: { progress: ScriptProgress }) {
   const { attempts, accuracy, coverage } = getUnlockConditions(progress);
   const baseCount = getGroupCharacters(script, 'base').length;
   const dakutenCount = getGroupCharacters(script, 'dakuten').length;
+  const accuracySuffix = attempts.count < UNLOCK_ACCURACY_WINDOW ? ' so far' : '';
   const examples = `${getCharacter(`${script}-ga`).kana} and ${getCharacter(`${script}-ba`).kana}`;
 
   return (
@@ -53,7 +54,7 @@ export function UnlockChecklist({ progress }: { progress: ScriptProgress }) {
       />
       <ConditionItem
         label={`Get ${formatPercentage(UNLOCK_MIN_ACCURACY)} of your last ${UNLOCK_ACCURACY_WINDOW} right`}
-        value={attempts.count === 0 ? NO_VALUE : formatPercentage(accuracy.ratio)}
+        value={attempts.count === 0 ? NO_VALUE : formatPercentage(accuracy.ratio) + accuracySuffix}
         isMet={accuracy.isMet}
       />
       <ConditionItem

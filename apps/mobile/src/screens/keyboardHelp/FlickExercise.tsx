@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { FlickKeyDiagram } from '../../components/FlickKeyDiagram';
-import { removeMarkup, RichText } from '../../components/RichText';
+import { RichText } from '../../components/RichText';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { getCharacter } from '../../domain/characters';
+import { removeMarkup } from '../../domain/format';
 import { inferKeyboardLanguage } from '../../domain/keyboardLanguage';
 import { getTypingGuide } from '../../domain/typingGuide';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

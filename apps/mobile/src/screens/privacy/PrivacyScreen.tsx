@@ -26,7 +26,7 @@ const TOPICS = [
   {
     icon: MessageSquareText,
     title: 'Feedback, when you send it',
-    text: 'Your message, the app version, and a random number that stops that one message arriving twice.',
+    text: 'Your message, the app version, and a random number that stops that one message arriving twice. We keep feedback until we delete it: to have a message removed, or to ask about this policy, send us another.',
   },
   {
     icon: Heart,
@@ -43,7 +43,10 @@ const TOPICS = [
 export function PrivacyScreen() {
   return (
     <ScrollScreen header={<ScreenHeader title="What we collect" />} className="gap-5 px-5 pt-1">
-      <Text variant="headline">{'Very little, and none\nof it is linked to you.'}</Text>
+      <View className="gap-1">
+        <Text variant="headline">{'Very little, and none\nof it is linked to you.'}</Text>
+        <Text color="muted">This is our whole privacy policy.</Text>
+      </View>
       {TOPICS.map(({ icon, title, text }) => (
         <View key={title} className="flex-row gap-3.5">
           <Icon icon={icon} />

@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import type { Character } from '../../domain/characters';
+import { toggleSelection } from '../../domain/chart';
 import { isInActiveDeck } from '../../domain/deck';
-import { toggleSelection } from '../../domain/focus';
 import type { ScriptProgress } from '../../domain/progress';
 import { useAppNavigation } from '../../navigation/routes';
 import { MasteryCell } from './MasteryCell';

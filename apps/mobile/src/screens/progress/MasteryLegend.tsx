@@ -16,7 +16,7 @@ export function MasteryLegend({ progress }: { progress: ScriptProgress }) {
     <View className="flex-row flex-wrap gap-x-3.5">
       {ENTRIES.map(({ mastery, className }) => (
         <View key={mastery} className="flex-row items-center gap-1.5">
-          <View className={`h-3.5 w-3.5 rounded-[4px] border ${className}`} />
+          <View className={`h-3.5 w-3.5 rounded-swatch border ${className}`} />
           <Text variant="caption" color="muted">
             <Text variant="caption" font="semibold" isTabular>
               {counts[mastery]}

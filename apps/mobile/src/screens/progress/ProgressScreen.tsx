@@ -9,6 +9,7 @@ import { TextButton } from '../../components/TextButton';
 import { ScriptToggle } from '../../containers/ScriptToggle';
 import { formatCount } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
+import { getSelectedProgress } from '../../store/progressStore';
 import { useProgressStore } from '../../store/storeHooks';
 import { History } from './History';
 import { MasteryChart } from './MasteryChart';
@@ -23,7 +24,7 @@ function SelectionInstruction() {
   );
 }
 
-function PractiseButton({ selectedIds }: { selectedIds: string[] }) {
+function OpenFocusButton({ selectedIds }: { selectedIds: string[] }) {
   const navigation = useAppNavigation();
   const isEmpty = selectedIds.length === 0;
   return (
@@ -36,7 +37,7 @@ function PractiseButton({ selectedIds }: { selectedIds: string[] }) {
 }
 
 export function ProgressScreen() {
-  const progress = useProgressStore(state => state.snapshot.scripts[state.selectedScript]);
+  const progress = useProgressStore(getSelectedProgress);
   /** Null unless the learner is choosing characters to practise. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
 
@@ -54,7 +55,7 @@ export function ProgressScreen() {
           }
         />
       }
-      footer={selectedIds && <PractiseButton selectedIds={selectedIds} />}
+      footer={selectedIds && <OpenFocusButton selectedIds={selectedIds} />}
       className="gap-6"
     >
       <View className="gap-4 px-5">

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { KanaText } from '../../components/KanaText';
@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { type Character, getRomajiLabel } from '../../domain/characters';
 import type { Question } from '../../domain/question';
 import type { QuizState } from '../../store/quizStore';
-import { useQuizStore } from '../../store/storeHooks';
+import { useQuizStore, useStores } from '../../store/storeHooks';
 import type { ColorRole } from '../../theme/tokens';
 import { ResultIcon } from './ResultIcon';
 
@@ -75,15 +75,29 @@ function OptionContent({ question, option, isCompact }: OptionProps) {
 
 export function OptionButton(props: OptionProps) {
   const { question, option } = props;
-  const selectOption = useQuizStore(state => state.selectOption);
+  const { quizStore } = useStores();
   const isKana = question.direction === 'romajiToKana';
+  // A press that starts in the pause after an answer must not answer the next question.
+  const isStalePress = useRef(false);
+
+  function handlePressIn() {
+    isStalePress.current = quizStore.getState().answer !== null;
+  }
+
+  function handlePress() {
+    if (!isStalePress.current) {
+      quizStore.getState().selectOption(option);
+    }
+    isStalePress.current = false;
+  }
 
   return (
     <ScaleOnPress
       aria-label={isKana ? option.kana : getRomajiLabel(option)}
       accessibilityLanguage={isKana ? 'ja-JP' : undefined}
       testID="quiz-option"
-      onPress={() => selectOption(option)}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
       className="flex-1"
     >
       <OptionContent {...props} />

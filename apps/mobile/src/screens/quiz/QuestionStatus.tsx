@@ -8,7 +8,10 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuizStore } from '../../store/storeHooks';
 import { getAnnouncement } from './quizText';
 
-/** The hint or the record badge: a hinted answer sets no record. */
+/** Beside kana of this size, Android clips descenders at the variant's own line height. */
+const HINT_STYLE = { lineHeight: 30 };
+
+/** The hint or the best-time badge: a hinted answer never sets bestMs. */
 export function QuestionStatus({ question }: { question: Question }) {
   const newBestMs = useQuizStore(({ outcome }) => outcome?.newBestMs ?? null);
   const isHintVisible = useQuizStore(state => state.isHintVisible);
@@ -19,7 +22,7 @@ export function QuestionStatus({ question }: { question: Question }) {
     return (
       <AnimatedEntrance effect="rise">
         <TutorBubble hasAvatar testID="hint">
-          <RichText variant="title" font="regular">
+          <RichText variant="title" font="regular" style={HINT_STYLE}>
             {`${character.kana} is **${getRomajiLabel(character)}**`}
           </RichText>
         </TutorBubble>

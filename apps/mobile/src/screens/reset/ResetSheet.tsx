@@ -27,7 +27,7 @@ export function ResetSheet({ navigation }: ScreenProps<'Reset'>) {
   function handleReset() {
     if (resetProgress()) {
       showSnackbar({ type: 'success', text: 'Progress reset. A fresh start!' });
-      navigation.popToTop();
+      navigation.reset({ routes: [{ name: 'Home' }] });
     }
   }
 

@@ -19,7 +19,7 @@ export function BestTimeList({ bestTimes }: { bestTimes: Session['newBestTimes']
           <View
             key={characterId}
             accessible
-            testID="summary-record"
+            testID="summary-best-time"
             className="min-h-10 flex-row items-center gap-2 rounded-button bg-accentTint px-3"
           >
             <KanaText size={22}>{getCharacter(characterId).kana}</KanaText>

@@ -12,13 +12,14 @@ export function SessionTotals({ session }: { session: Session }) {
   ];
 
   return (
-    <View className="flex-row flex-wrap gap-y-2 border-y border-divider py-4">
-      {totals.map(({ label, value }, index) => (
+    <View className="flex-row flex-wrap gap-y-2 overflow-hidden border-y border-divider py-4">
+      {totals.map(({ label, value }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          className={`min-w-[33%] grow items-center border-divider px-1 ${index > 0 ? 'border-l' : ''}`}
+          // The margin hides the divider of the first item on each line.
+          className="-ml-px min-w-[33%] grow items-center border-l border-divider px-1"
         >
           <Text variant="display">{value}</Text>
           <Text variant="caption" color="muted">

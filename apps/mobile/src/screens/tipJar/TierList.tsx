@@ -8,7 +8,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListItem, type ListItemProps } from '../../components/ListItem';
 import { Text } from '../../components/Text';
 import type { TipTier } from '../../dependencies';
-import { TIP_PRODUCT_IDS, type TipProductId } from '../../domain/tips';
+import { TIP_PRODUCT_IDS, type TipProductId } from '../../domain/tipProducts';
 import { usePurchaseStore } from '../../store/storeHooks';
 import { useColors } from '../../theme/ThemeProvider';
 
@@ -24,8 +24,12 @@ const TIER_ITEMS: Record<TipProductId, ListItemProps> = {
 
 function PricePlaceholder() {
   return (
-    <View className="h-11 w-20 items-center justify-center rounded-button bg-surfaceMuted">
-      <ActivityIndicator aria-label="Loading price" color={useColors().muted} />
+    <View
+      accessible
+      aria-label="Loading price"
+      className="h-11 w-20 items-center justify-center rounded-button bg-surfaceMuted"
+    >
+      <ActivityIndicator color={useColors().muted} />
     </View>
   );
 }

@@ -4,10 +4,11 @@ import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { MascotMessage } from '../../components/MascotMessage';
-import { Notice } from '../../components/Notice';
+import { Notice, type NoticeProps } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Checkout } from '../../store/purchaseStore';
 import { usePurchaseStore } from '../../store/storeHooks';
 import { StoreUnavailable } from './StoreUnavailable';
 import { TierList } from './TierList';
@@ -25,10 +26,31 @@ const THANK_YOU = {
   isSmiling: true,
 };
 
+function getCheckoutNotice(checkout: Checkout | null): NoticeProps | null {
+  if (checkout?.status === 'pending') {
+    return {
+      variant: 'neutral',
+      icon: Hourglass,
+      title: 'Your tip awaits approval',
+      description: 'It will go through once the store confirms it. There’s no need to stay here.',
+    };
+  }
+  if (checkout?.status === 'failure') {
+    return {
+      variant: 'error',
+      icon: CircleAlert,
+      title: 'The tip didn’t go through',
+      description: checkout.reason,
+    };
+  }
+  return null;
+}
+
 export function TipJarScreen() {
   const catalog = usePurchaseStore(state => state.catalog);
   const checkout = usePurchaseStore(state => state.checkout);
   const loadCatalog = usePurchaseStore(state => state.loadCatalog);
+  const notice = getCheckoutNotice(checkout);
   const hasTipped = checkout?.status === 'success';
   useAnnouncement(hasTipped ? THANK_YOU.title : null);
 
@@ -40,24 +62,9 @@ export function TipJarScreen() {
   return (
     <ScrollScreen header={<ScreenHeader title="Tip jar" />} className="gap-6 pt-5">
       <MascotMessage {...(hasTipped ? THANK_YOU : INVITATION)} />
-      {checkout?.status === 'pending' && (
+      {notice && (
         <View className="px-5">
-          <Notice
-            variant="neutral"
-            icon={Hourglass}
-            title="Your tip awaits approval"
-            description="It will go through once the store confirms it. There’s no need to stay here."
-          />
-        </View>
-      )}
-      {checkout?.status === 'failure' && (
-        <View className="px-5">
-          <Notice
-            variant="error"
-            icon={CircleAlert}
-            title="The tip didn’t go through"
-            description={checkout.reason}
-          />
+          <Notice {...notice} />
         </View>
       )}
       {catalog.status === 'unavailable' ? (
