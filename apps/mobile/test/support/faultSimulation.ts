@@ -87,6 +87,7 @@ export function createFaultSimulation(seed) {
       isKilled = false;
       const dependencies = { ...device, progressStorage };
       stores = createStores(dependencies);
+      stores.promptTimer.setPaused('screenHidden', false);
       const stopServices = startServices(dependencies, stores);
       while (!isKilled) {
         await drawWeightedItem(steps, step => step.weight, getRandomNumber).run();
