@@ -2,11 +2,13 @@ import type { PropsWithChildren } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
+const FULL_SIZE = { opacity: 1, transform: [{ scale: 1 }] };
+const IN_POSITION = { opacity: 1, transform: [{ translateY: 0 }] };
 const KEYFRAMES = {
-  zoom: css.keyframes({ from: { opacity: 0.4, transform: [{ scale: 0.6 }] } }),
-  reveal: css.keyframes({ from: { opacity: 0, transform: [{ scale: 0.4 }] } }),
-  rise: css.keyframes({ from: { opacity: 0.4, transform: [{ translateY: 10 }] } }),
-  slide: css.keyframes({ from: { transform: [{ translateY: 240 }] } }),
+  zoom: css.keyframes({ from: { opacity: 0.4, transform: [{ scale: 0.6 }] }, to: FULL_SIZE }),
+  reveal: css.keyframes({ from: { opacity: 0, transform: [{ scale: 0.4 }] }, to: FULL_SIZE }),
+  rise: css.keyframes({ from: { opacity: 0.4, transform: [{ translateY: 10 }] }, to: IN_POSITION }),
+  slide: css.keyframes({ from: { opacity: 1, transform: [{ translateY: 240 }] }, to: IN_POSITION }),
 };
 
 interface AnimatedEntranceProps {

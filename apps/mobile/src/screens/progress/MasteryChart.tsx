@@ -7,20 +7,16 @@ import type { CharacterGroup } from '../../domain/characters';
 import { getChartRows } from '../../domain/chart';
 import { type ChartProps, ChartRow } from './ChartRow';
 
-const GROUPS: CharacterGroup[] = ['base', 'dakuten'];
-
-export function MasteryChart(props: ChartProps) {
+export function MasteryChart({ group, ...props }: ChartProps & { group: CharacterGroup }) {
   const { script, dakutenUnlocked } = props.progress.deckState;
   return (
     <>
-      {GROUPS.map(group => (
-        <View key={group} className="gap-1.5">
-          {getChartRows(script, group).map((row, rowIndex) => (
-            <ChartRow key={rowIndex} row={row} {...props} />
-          ))}
-        </View>
-      ))}
-      {!dakutenUnlocked && (
+      <View className="gap-1.5">
+        {getChartRows(script, group).map((row, rowIndex) => (
+          <ChartRow key={rowIndex} row={row} {...props} />
+        ))}
+      </View>
+      {group === 'dakuten' && !dakutenUnlocked && (
         <View className="flex-row items-center gap-2">
           <Icon icon={Lock} size={16} />
           <Text variant="caption" color="muted" className="flex-1">

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -40,6 +40,9 @@ export function ProgressScreen() {
   const progress = useProgressStore(getSelectedProgress);
   /** Null unless the learner is choosing characters to practise. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  // The base chart fills the screen, so the rest renders after the first frame.
+  const isFullyRendered = useDeferredValue(true, false);
+  const chartProps = { progress, selectedIds, onSelect: setSelectedIds };
 
   return (
     <ScrollScreen
@@ -70,9 +73,10 @@ export function ProgressScreen() {
             </>
           )}
         </View>
-        <MasteryChart progress={progress} selectedIds={selectedIds} onSelect={setSelectedIds} />
+        <MasteryChart group="base" {...chartProps} />
+        {isFullyRendered && <MasteryChart group="dakuten" {...chartProps} />}
       </View>
-      {!selectedIds && <History progress={progress} />}
+      {isFullyRendered && !selectedIds && <History progress={progress} />}
     </ScrollScreen>
   );
 }
