@@ -38,9 +38,9 @@ it('shows every step of the typing guide, with hiragana key labels', async () =>
   expect(screen.getByText('Then pick ヅ from the suggestions')).toBeOnTheScreen();
 });
 
-it('shows the printed form in the interface font', async () => {
+it('shows the printed form in the system font', async () => {
   await openCharacter('き');
-  expect(screen.getByTestId('printed-kana')).toHaveStyle({ fontFamily: 'Pretendard-Regular' });
+  expect(screen.getByTestId('printed-kana')).toHaveStyle({ fontFamily: 'System' });
 });
 
 it('shows how to tell the character from a classic similar character', async () => {

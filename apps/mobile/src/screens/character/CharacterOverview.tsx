@@ -15,6 +15,9 @@ import { getStrokes } from '../../domain/strokes';
 import { usePronunciation } from '../../hooks/usePronunciation';
 import { StrokeDiagram } from './StrokeDiagram';
 
+/** Keyboards use the system font, whose き, さ and り differ from handwriting. */
+const KEYBOARD_FONT_STYLE = { fontFamily: 'System' };
+
 const MASTERY_BADGES: Record<Mastery, BadgeProps> = {
   strong: { label: 'Strong', variant: 'primary' },
   learning: { label: 'Learning', variant: 'tinted' },
@@ -50,10 +53,9 @@ export function CharacterOverview({
             <Text variant="caption" color="muted">
               In print
             </Text>
-            {/* The interface font draws kana as keyboards do: き, さ and り differ from handwriting. */}
             <Text
               variant="headline"
-              font="regular"
+              style={KEYBOARD_FONT_STYLE}
               accessibilityLanguage="ja-JP"
               testID="printed-kana"
             >
