@@ -5,6 +5,9 @@ import { BackButton } from './BackButton';
 import { Heading } from './Heading';
 import { RichText } from './RichText';
 
+/** Any larger, and a one-word title beside an action breaks in two on a narrow screen. */
+const MAX_TITLE_FONT_SCALE = 1.75;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -19,7 +22,9 @@ export function ScreenHeader({ title, subtitle, avatar, action }: ScreenHeaderPr
       <View className="flex-1 flex-row items-center gap-2.5">
         {avatar}
         <View className="flex-1">
-          <Heading variant="title">{title}</Heading>
+          <Heading variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {title}
+          </Heading>
           {subtitle !== undefined && (
             <RichText variant="caption" color="muted" numberOfLines={1}>
               {subtitle}

@@ -34,7 +34,7 @@ export function ResponseTimeSection({ progress }: { progress: ScriptProgress }) 
   return (
     <View className="gap-4">
       <View className="flex-row flex-wrap items-center justify-between gap-y-2">
-        <View>
+        <View className="shrink">
           <Heading>Typical answer time</Heading>
           <View className="flex-row items-baseline gap-2">
             <Text variant="display">{formatSeconds(responseTimes.at(-1) ?? null)}</Text>
