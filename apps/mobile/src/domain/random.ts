@@ -16,11 +16,12 @@ export function drawWeightedItem<Item>(
   getWeight: (item: Item) => number,
   getRandomNumber: GetRandomNumber,
 ): Item {
-  const totalWeight = items.reduce((sum, item) => sum + getWeight(item), 0);
+  const entries = items.map(item => ({ item, weight: getWeight(item) }));
+  const totalWeight = entries.reduce((sum, { weight }) => sum + weight, 0);
   const threshold = getRandomNumber() * totalWeight;
   let cumulativeWeight = 0;
-  for (const item of items) {
-    cumulativeWeight += getWeight(item);
+  for (const { item, weight } of entries) {
+    cumulativeWeight += weight;
     if (threshold < cumulativeWeight) {
       return item;
     }
