@@ -1,5 +1,5 @@
 import type { Mode } from './attempt';
-import { getCharacter, type Script } from './characters';
+import type { Character, Script } from './characters';
 
 export const NO_VALUE = '–';
 export const UNLOCK_NOTE = 'Voiced characters unlocked';
@@ -28,8 +28,8 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
-export function formatKanaList(characterIds: string[]): string {
-  return characterIds.map(id => getCharacter(id).kana).join('');
+export function formatKanaList(characters: Character[], separator = ''): string {
+  return characters.map(({ kana }) => kana).join(separator);
 }
 
 /** Removes the `**` that marks bold words. */

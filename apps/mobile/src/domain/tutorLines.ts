@@ -1,4 +1,4 @@
-import { type Character, OTHER_SCRIPT } from './characters';
+import { type Character, getCharacter, OTHER_SCRIPT } from './characters';
 import { formatKanaList } from './format';
 import type { ReplyGrade } from './gradeReply';
 import type { SessionOptions } from './session';
@@ -14,7 +14,7 @@ export function getGreetingLines({ script, focusCharacterIds }: SessionOptions):
     lines.push('Your keyboard types hiragana first. Pick the katakana from its suggestions.');
   }
   if (focusCharacterIds) {
-    lines.push(`We’ll stick to ${formatKanaList(focusCharacterIds)}.`);
+    lines.push(`We’ll stick to ${formatKanaList(focusCharacterIds.map(getCharacter))}.`);
   }
   return lines;
 }

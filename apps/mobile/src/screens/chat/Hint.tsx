@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { TypingGuideView } from '../../components/TypingGuideView';
 import { type Character, getRomajiLabel } from '../../domain/characters';
 import { getClosestCharacters } from '../../domain/deck';
+import { formatKanaList } from '../../domain/format';
 import { useChatStore, useKeyboardStore, useProgressStore } from '../../store/storeHooks';
 
 const SEND_INSTRUCTION = 'Tap it to send it';
@@ -41,7 +42,7 @@ function SimilarCharacters({ character, isInline }: { character: Character; isIn
         <Text variant="caption" color="muted">
           Looks like
         </Text>
-        <KanaText size={18}>{similarCharacters.map(({ kana }) => kana).join(' ')}</KanaText>
+        <KanaText size={18}>{formatKanaList(similarCharacters, ' ')}</KanaText>
       </View>
     );
   }

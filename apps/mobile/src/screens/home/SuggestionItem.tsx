@@ -4,21 +4,21 @@ import Sprout from 'lucide-react-native/icons/sprout';
 
 import { LinkItem } from '../../components/LinkItem';
 import type { FocusSuggestion } from '../../domain/focusSuggestion';
+import { formatKanaList } from '../../domain/format';
 import { useAppNavigation } from '../../navigation/routes';
 
 function describeSuggestion({ reason, characters }: FocusSuggestion) {
-  const kanaList = characters.map(character => character.kana);
   switch (reason) {
     case 'firstRow':
-      return { icon: Sprout, title: `Start with ${kanaList.join('')}` };
+      return { icon: Sprout, title: `Start with ${formatKanaList(characters)}` };
     case 'nextRow':
-      return { icon: Sprout, title: `Next, meet ${kanaList.join('')}` };
+      return { icon: Sprout, title: `Next, meet ${formatKanaList(characters)}` };
     case 'unlock': {
       const remainder = characters.length === 1 ? 'one' : characters.length;
       return { icon: LockOpen, title: `Practise the last ${remainder} to unlock` };
     }
     case 'confusionPair':
-      return { icon: ArrowLeftRight, title: `Tell ${kanaList.join(' and ')} apart` };
+      return { icon: ArrowLeftRight, title: `Tell ${formatKanaList(characters, ' and ')} apart` };
   }
 }
 

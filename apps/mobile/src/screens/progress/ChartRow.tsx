@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import type { Character } from '../../domain/characters';
 import { toggleSelection } from '../../domain/chart';
 import { isInActiveDeck } from '../../domain/deck';
+import { formatKanaList } from '../../domain/format';
 import type { ScriptProgress } from '../../domain/progress';
 import { useAppNavigation } from '../../navigation/routes';
 import { MasteryCell } from './MasteryCell';
@@ -27,7 +28,7 @@ function RowCheckbox({ characters, isChecked, onPress }: RowCheckboxProps) {
   return (
     <Pressable
       role="checkbox"
-      aria-label={`Row ${characters.map(({ kana }) => kana).join('')}`}
+      aria-label={`Row ${formatKanaList(characters)}`}
       aria-checked={isChecked}
       onPress={onPress}
       className="flex-1 items-center justify-center active:opacity-50"
